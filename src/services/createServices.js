@@ -1,0 +1,9 @@
+/**
+ * Completes `deviceServices` with the services written in plain JavaScript. The
+ * phone, the preview and the tests all call it. A service that `deviceServices`
+ * already holds is kept, which is how a fake is handed in.
+ */
+export function createServices(deviceServices) {
+  const services = { ...deviceServices };
+  return services;
+}
