@@ -1,3 +1,5 @@
+import { createPdfService } from './pdf/createPdfService';
+
 /**
  * Completes `deviceServices` with the services written in plain JavaScript. The
  * phone, the preview and the tests all call it. A service that `deviceServices`
@@ -5,5 +7,6 @@
  */
 export function createServices(deviceServices) {
   const services = { ...deviceServices };
+  services.pdf ??= createPdfService(services);
   return services;
 }
