@@ -67,3 +67,11 @@ export function intersectsBox(a, b) {
     b.y < getBottom(a)
   );
 }
+
+/** Returns 0 for a `point` inside `box`. */
+export function getDistanceToBox(point, box) {
+  return getDistance(point, {
+    x: clamp(point.x, box.x, getRight(box)),
+    y: clamp(point.y, box.y, getBottom(box)),
+  });
+}

@@ -57,8 +57,13 @@ function createRequestTracker() {
 /**
  * Opens the file with pdf.js, which then reads only the byte ranges it needs.
  * `readDocument(read)` calls the async function `read` with pdf.js's document.
+ * `documentOptions` override the getDocument options, which suit text extraction.
  */
-export async function openPdfFile({ fileSystem, assetReader }, path) {
+export async function openPdfFile(
+  { fileSystem, assetReader },
+  path,
+  documentOptions = {},
+) {
   const byteLength = await getPdfByteLength(fileSystem, path);
   if (byteLength > MAX_PDF_BYTE_LENGTH) {
     throw new ServiceError(
@@ -90,6 +95,7 @@ export async function openPdfFile({ fileSystem, assetReader }, path) {
     useWorkerFetch: false,
     BinaryDataFactory: createCMapFactory(assetReader),
     verbosity: pdfjs.VerbosityLevel.ERRORS,
+    ...documentOptions,
   });
 
   function close() {

@@ -74,6 +74,7 @@ function joinLines(lines) {
         text: word.text,
         box: convertToPageBox(word.box, line.block.angle),
         angle: line.block.angle,
+        fontSize: line.fontSize,
         lineIndex,
         startIndex: text.length - word.text.length,
         endIndex: text.length,
@@ -87,8 +88,8 @@ function joinLines(lines) {
  * Builds a page's content from pdf.js's text content and viewport. Boxes are in
  * displayed page coordinates.
  * - text: in reading order, with a blank line between paragraphs.
- * - words: { text, box, angle, lineIndex, startIndex, endIndex } in that order.
- *   The indexes are into `text`, which omits a hyphen that only splits a word.
+ * - words: { text, box, angle, fontSize, lineIndex, startIndex, endIndex } in that
+ *   order. The indexes are into `text`, which omits a hyphen that only splits a word.
  * - blockBoxes: the columns and other blocks of text, without running heads.
  */
 export function buildPageContent(textContent, viewport) {
