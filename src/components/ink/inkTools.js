@@ -1,0 +1,69 @@
+// What each tool does with one gesture: `addPoint(point)` for every sample, if it has
+// one, and `finish(points)` at pen-up. A cancelled gesture is never finished.
+import { createEraser } from '../../ink/hitTest';
+import { ERASER_RADIUS } from '../../ink/liveStroke';
+import { selectInkPage } from '../../stores/inkStore';
+
+/** Fewer points than this are a tap and enclose nothing. */
+const MIN_LASSO_POINT_COUNT = 3;
+
+function startInk({ ink, pageRef, tool, color, width, onStrokeAdded }) {
+  return {
+    finish(points) {
+      const stroke = ink.addStroke(pageRef, { tool, color, width, points });
+      if (stroke) {
+        onStrokeAdded?.(stroke);
+      }
+    },
+  };
+}
+
+function startLasso({ onLasso }) {
+  return {
+    finish(points) {
+      if (points.length >= MIN_LASSO_POINT_COUNT) {
+        onLasso?.(points);
+      }
+    },
+  };
+}
+
+/** Hides items as they are hit, and erases them as one change at the end. */
+function startEraser({ ink, pageRef, scale, lookId, reveals, onHideItems }) {
+  // An answer that is being written would be saved again by its next words.
+  const answers = selectInkPage(ink, pageRef).answers.filter(
+    ({ id }) => !reveals?.[id],
+  );
+  const { erasedIds, moveTo } = createEraser({
+    radius: ERASER_RADIUS / scale,
+    findStrokesInBox: box => ink.findStrokesInBox(pageRef, box),
+    answers,
+    lookId,
+  });
+  return {
+    addPoint(point) {
+      if (moveTo(point)) {
+        onHideItems([...erasedIds]);
+      }
+    },
+    finish() {
+      const answerIds = answers
+        .map(({ id }) => id)
+        .filter(id => erasedIds.has(id));
+      const strokeIds = [...erasedIds].filter(id => !answerIds.includes(id));
+      ink.eraseItems(pageRef, { strokeIds, answerIds });
+    },
+  };
+}
+
+const STARTERS = {
+  pen: startInk,
+  highlighter: startInk,
+  lasso: startLasso,
+  eraser: startEraser,
+};
+
+/** `options` are the props of InkCanvas, the state of the ink store as `ink`, and the page's `scale`. */
+export function startTool(options) {
+  return STARTERS[options.tool](options);
+}
