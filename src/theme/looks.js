@@ -49,3 +49,14 @@ export function getPageColors(lookId, colorScheme) {
     ? DARK_PAPER_COLORS
     : PAGE_COLORS[lookId];
 }
+
+/** A PDF page is white in both themes. Samples of its ink need a light ground too. */
+export const PDF_COLORS = {
+  page: '#FFFFFF',
+  pageShadow: '0px 2px 10px #0F172A24',
+  match: '#FACC1559',
+  selectedMatch: '#F9731666',
+  selection: '#1E88FF24',
+  sample: '#F1F5F9',
+  selectedSample: '#E0EEFE',
+};
