@@ -4,6 +4,7 @@ import { createDocumentsStore } from './documentsStore';
 import { createInkStore } from './inkStore';
 import { createNotebooksStore } from './notebooksStore';
 import { createNotesStore } from './notesStore';
+import { createQuestionsStore } from './questions/questionsStore';
 import { createSettingsStore } from './settingsStore';
 import { createStorageStatusStore } from './storageStatusStore';
 
@@ -26,6 +27,7 @@ export function createStores(services) {
   stores.ink = createInkStore(database, stores);
   stores.notebooks = createNotebooksStore(database, stores);
   stores.documents = createDocumentsStore(database, stores, services);
+  stores.questions = createQuestionsStore(stores, services);
 
   /** Reads what launch needs. Ink, notebooks and notes are read when first shown. */
   async function loadStores() {

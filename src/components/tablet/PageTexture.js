@@ -1,5 +1,9 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  isSharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import Svg, {
   Defs,
   LinearGradient,
@@ -12,6 +16,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { LINE_HEIGHT } from '../../ink/handwriting';
 import { getPageColors } from '../../theme/looks';
 
+const RULE_WIDTH = 1;
 const SPINE_WIDTH = 24;
 
 const TEXTURES = {
@@ -25,13 +30,24 @@ const TEXTURES = {
   diary: { ruleOpacity: 0.75, vignetteOpacity: 0.26, hasSpine: true },
 };
 
-function getRulePathData({ width, height, scale, offsetY }) {
-  const spacing = LINE_HEIGHT * scale;
-  const firstY = offsetY - Math.floor(offsetY / spacing) * spacing;
-  return Array.from(
-    { length: Math.ceil((height - firstY) / spacing) },
-    (_, ruleIndex) => `M0 ${firstY + ruleIndex * spacing}h${width}`,
+/** The rules repeat, so a shift of less than their spacing follows any scroll. */
+function Rules({ width, height, spacing, offsetY, ...strokeProps }) {
+  const scrollStyle = useAnimatedStyle(() => {
+    const offset = isSharedValue(offsetY) ? offsetY.get() : offsetY;
+    const translateY = offset - Math.floor(offset / spacing) * spacing;
+    return { transform: [{ translateY }] };
+  });
+  const pathData = Array.from(
+    { length: Math.ceil(height / spacing) },
+    (_, ruleIndex) => `M0 ${ruleIndex * spacing + RULE_WIDTH / 2}h${width}`,
   ).join('');
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
+      <Svg width={width} height={height}>
+        <Path d={pathData} strokeWidth={RULE_WIDTH} {...strokeProps} />
+      </Svg>
+    </Animated.View>
+  );
 }
 
 /** The columns of an LCD, as the dashes of one line that is as thick as the pane is tall. */
@@ -79,7 +95,10 @@ function SpineShadow({ height, color }) {
   );
 }
 
-/** Fills a pane with the paper of a look; rules are at offsetY + k * LINE_HEIGHT * scale. */
+/**
+ * Fills a pane with the paper of a look. Rules are at offsetY + k * LINE_HEIGHT * scale,
+ * where `offsetY` is a number or a shared value.
+ */
 export function PageTexture({ lookId, width, height, scale = 1, offsetY = 0 }) {
   const { colorScheme } = useAppearance();
   const { page, rule, shade } = getPageColors(lookId, colorScheme);
@@ -90,30 +109,38 @@ export function PageTexture({ lookId, width, height, scale = 1, offsetY = 0 }) {
       aria-hidden
       style={[styles.texture, { backgroundColor: page }]}
     >
-      <Svg width={width} height={height}>
-        {texture.hasPixelColumns && (
-          <PixelColumns width={width} height={height} color={shade} />
-        )}
-        <Path
-          d={getRulePathData({ width, height, scale, offsetY })}
-          stroke={rule}
-          strokeOpacity={texture.ruleOpacity}
-          strokeDasharray={texture.ruleDashes}
-        />
-        {texture.vignetteOpacity && (
+      {shade && (
+        <Svg width={width} height={height}>
+          {texture.hasPixelColumns && (
+            <PixelColumns width={width} height={height} color={shade} />
+          )}
           <Vignette
             width={width}
             height={height}
             color={shade}
             opacity={texture.vignetteOpacity}
           />
-        )}
-        {texture.hasSpine && <SpineShadow height={height} color={shade} />}
-      </Svg>
+          {texture.hasSpine && <SpineShadow height={height} color={shade} />}
+        </Svg>
+      )}
+      <Rules
+        width={width}
+        height={height}
+        spacing={LINE_HEIGHT * scale}
+        offsetY={offsetY}
+        stroke={rule}
+        strokeOpacity={texture.ruleOpacity}
+        strokeDasharray={texture.ruleDashes}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  texture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  texture: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });
