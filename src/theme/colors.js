@@ -28,6 +28,7 @@ const LIGHT_COLORS = {
   track: '#E2E8F0',
   thumb: '#FFFFFF',
   handle: '#CBD5E1',
+  swatchBorder: '#0F172A0F',
 
   toastBackground: '#0F172A',
   toastText: '#F8FAFC',
@@ -41,6 +42,7 @@ const LIGHT_COLORS = {
   floatingShadow: '0px 6px 16px #0F172A1A',
   accentShadow: '0px 4px 10px #1E88FF47',
   thumbShadow: '0px 1px 4px #0F172A4D',
+  sheetShadow: '0px -4px 18px #0F172A21',
 };
 
 const DARK_COLORS = {
@@ -73,6 +75,7 @@ const DARK_COLORS = {
   track: '#334155',
   thumb: '#FFFFFF',
   handle: '#475569',
+  swatchBorder: '#F8FAFC59',
 
   toastBackground: '#2B394C',
   toastText: '#F8FAFC',
@@ -85,6 +88,7 @@ const DARK_COLORS = {
   floatingShadow: '0px 6px 16px #00000059',
   accentShadow: '0px 4px 10px #00E59233',
   thumbShadow: '0px 1px 4px #00000080',
+  sheetShadow: '0px -1px 0px #263242, 0px -4px 18px #00000059',
 };
 
 /** The two palettes, by color scheme. They have the same keys. */
