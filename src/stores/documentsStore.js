@@ -12,6 +12,7 @@ import { getDocumentKey } from '../services/storage/pageRefs';
 import { createPendingOperations } from '../services/storage/pendingOperations';
 import {
   assertFieldTypes,
+  assertTimestamp,
   limitRecordSize,
 } from '../services/storage/recordFields';
 
@@ -27,8 +28,8 @@ const DOCUMENT_FORMAT = {
       fileUri: 'string',
       pageCount: 'number',
       lastPage: 'number',
-      lastOpenedAt: 'string',
     });
+    assertTimestamp(document.lastOpenedAt);
     assertFieldTypes(document.firstPageSize, {
       width: 'number',
       height: 'number',
@@ -38,8 +39,12 @@ const DOCUMENT_FORMAT = {
 };
 
 /** Only ".pdf" counts as an extension, so that "Lecture 3.2" keeps its number. */
-export function getDocumentTitle(fileName) {
+function getDocumentTitle(fileName) {
   return (fileName ?? '').replace(/\.pdf$/i, '').trim() || 'Untitled';
+}
+
+export function isValidTitle(title) {
+  return title.trim() !== '';
 }
 
 /** Returns undefined for a deleted document. */
@@ -130,7 +135,7 @@ export function createDocumentsStore(database, stores, services) {
 
   /** A blank `title` is ignored. */
   function renameDocument(documentId, title) {
-    if (title.trim() !== '') {
+    if (isValidTitle(title)) {
       updateDocument(documentId, { title: title.trim() });
     }
   }

@@ -13,7 +13,7 @@ export function upsertAnswer(inkPage, answer) {
 }
 
 /** An answer that is already on the page is newer than the given copy, and is kept. */
-export function insertItems(inkPage, { strokes, answers }) {
+function insertItems(inkPage, { strokes, answers }) {
   const strokeChunks = strokes.reduce(insertStroke, inkPage.strokeChunks);
   return answers
     .filter(answer => !hasAnswer(inkPage, answer))
@@ -27,4 +27,24 @@ export function removeItems(inkPage, { strokeIds = [], answerIds = [] }) {
       : inkPage.answers.filter(({ id }) => !answerIds.includes(id));
   const strokeChunks = removeStrokes(inkPage.strokeChunks, strokeIds);
   return { ...inkPage, strokeChunks, answers };
+}
+
+function removeEntryItems(inkPage, { strokes, answers }) {
+  return removeItems(inkPage, {
+    strokeIds: strokes.map(({ id }) => id),
+    answerIds: answers.map(({ id }) => id),
+  });
+}
+
+/** `entry` is an entry of the undo history. */
+export function applyEntry(inkPage, entry) {
+  return entry.op === 'add'
+    ? insertItems(inkPage, entry)
+    : removeEntryItems(inkPage, entry);
+}
+
+export function revertEntry(inkPage, entry) {
+  return entry.op === 'add'
+    ? removeEntryItems(inkPage, entry)
+    : insertItems(inkPage, entry);
 }

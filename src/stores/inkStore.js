@@ -8,7 +8,12 @@ import {
 } from '../services/storage/pageRefs';
 import { createStroke, getPageStrokes } from '../services/storage/strokeChunks';
 import { createInkPageCache, LOADING_PAGE } from './inkPageCache';
-import { insertItems, removeItems, upsertAnswer } from './inkPageEdits';
+import {
+  applyEntry,
+  removeItems,
+  revertEntry,
+  upsertAnswer,
+} from './inkPageEdits';
 import { searchStrokes } from './strokeIndex';
 import {
   EMPTY_HISTORY,
@@ -65,18 +70,6 @@ export function createInkStore(database, stores) {
     cache.editPage(pageRef, editPage);
   }
 
-  function insertEntryItems(entry, editHistory) {
-    applyChange(entry.pageRef, page => insertItems(page, entry), editHistory);
-  }
-
-  function removeEntryItems({ pageRef, strokes, answers }, editHistory) {
-    const itemIds = {
-      strokeIds: strokes.map(({ id }) => id),
-      answerIds: answers.map(({ id }) => id),
-    };
-    applyChange(pageRef, page => removeItems(page, itemIds), editHistory);
-  }
-
   /** Removes items from the page and the history, so that undo cannot restore them. */
   function discardItems(pageRef, itemIds) {
     const ids = new Set(Object.values(itemIds).flat());
@@ -87,16 +80,21 @@ export function createInkStore(database, stores) {
     );
   }
 
-  /** Inserts the items of `entry` if its op is `insertingOp`, and otherwise removes them. */
-  function replayEntry(entry, insertingOp, editHistory) {
+  /** Applies the undoable change `op` to `items`, { strokes, answers }. */
+  function commitEntry(op, pageRef, items) {
+    const entry = { op, pageRef: getPageRef(pageRef), ...items };
+    applyChange(
+      pageRef,
+      page => applyEntry(page, entry),
+      history => pushEntry(history, entry),
+    );
+  }
+
+  function replayEntry(entry, editPage, editHistory) {
     if (!entry) {
       return null;
     }
-    if (entry.op === insertingOp) {
-      insertEntryItems(entry, editHistory);
-    } else {
-      removeEntryItems(entry, editHistory);
-    }
+    applyChange(entry.pageRef, page => editPage(page, entry), editHistory);
     return { pageRef: entry.pageRef, op: entry.op };
   }
 
@@ -111,11 +109,14 @@ export function createInkStore(database, stores) {
     addStroke(pageRef, drawing) {
       const stroke = createStroke(pageRef, drawing);
       if (stroke) {
-        const items = { strokes: [stroke], answers: [] };
-        const entry = { op: 'add', pageRef: getPageRef(pageRef), ...items };
-        insertEntryItems(entry, history => pushEntry(history, entry));
+        commitEntry('add', pageRef, { strokes: [stroke], answers: [] });
       }
       return stroke;
+    },
+
+    /** Adds dictated text as one undoable change. */
+    addAnswers(pageRef, answers) {
+      commitEntry('add', pageRef, { strokes: [], answers });
     },
 
     eraseItems(pageRef, { strokeIds = [], answerIds = [] }) {
@@ -124,9 +125,7 @@ export function createInkStore(database, stores) {
       const strokes = getPageStrokes(page).filter(({ id }) => ids.has(id));
       const answers = page.answers.filter(({ id }) => ids.has(id));
       if (strokes.length + answers.length > 0) {
-        const items = { strokes, answers };
-        const entry = { op: 'erase', pageRef: getPageRef(pageRef), ...items };
-        removeEntryItems(entry, history => pushEntry(history, entry));
+        commitEntry('erase', pageRef, { strokes, answers });
       }
     },
 
@@ -134,6 +133,7 @@ export function createInkStore(database, stores) {
       discardItems(pageRef, { strokeIds });
     },
 
+    /** Inserts or replaces `answer`. It is not undoable. */
     saveAnswer(answer) {
       applyChange(getPageRef(answer), page => upsertAnswer(page, answer));
     },
@@ -145,12 +145,12 @@ export function createInkStore(database, stores) {
     /** Returns { pageRef, op } of the undone change, or null when there is none. */
     undoChange(documentId) {
       const entry = selectHistory(get(), documentId).undoEntries.at(-1);
-      return replayEntry(entry, 'erase', undoEntry);
+      return replayEntry(entry, revertEntry, undoEntry);
     },
 
     redoChange(documentId) {
       const entry = selectHistory(get(), documentId).redoEntries.at(-1);
-      return replayEntry(entry, 'add', redoEntry);
+      return replayEntry(entry, applyEntry, redoEntry);
     },
 
     findStrokesInBox(pageRef, box) {

@@ -19,13 +19,14 @@ export function selectNotebook(state, notebookRef) {
   return state.notebooks[getNotebookKey(notebookRef)] ?? LOADING_NOTEBOOK;
 }
 
-function findPosition({ pages }, pageIndex) {
+/** Returns the zero-based position of the page `pageIndex`, or -1 once it is deleted. */
+export function findPagePosition({ pages }, pageIndex) {
   return pages.findIndex(({ index }) => index === pageIndex);
 }
 
 /** Inserts after the page `afterIndex`, or at the end when there is no such page. */
 function insertPage(notebook, size, afterIndex) {
-  const position = findPosition(notebook, afterIndex);
+  const position = findPagePosition(notebook, afterIndex);
   const pages = [...notebook.pages];
   pages.splice(position === -1 ? pages.length : position + 1, 0, {
     index: notebook.nextIndex,
@@ -40,7 +41,8 @@ function removePage(notebook, pageIndex) {
     return removePage(insertPage(notebook, null, pageIndex), pageIndex);
   }
   const pages = notebook.pages.filter(({ index }) => index !== pageIndex);
-  const successor = pages[findPosition(notebook, pageIndex)] ?? pages.at(-1);
+  const successor =
+    pages[findPagePosition(notebook, pageIndex)] ?? pages.at(-1);
   const currentIndex =
     notebook.currentIndex === pageIndex
       ? successor.index
@@ -67,7 +69,8 @@ export function createNotebooksStore(database, stores) {
   function hasPage(notebookRef, pageIndex) {
     const notebook = getNotebook(notebookRef);
     return (
-      notebook.status === 'ready' && findPosition(notebook, pageIndex) !== -1
+      notebook.status === 'ready' &&
+      findPagePosition(notebook, pageIndex) !== -1
     );
   }
 
@@ -136,8 +139,9 @@ export function createNotebooksStore(database, stores) {
         notebookRef,
         removePage(getNotebook(notebookRef), pageIndex),
       );
+      const deletion = database.deleteKeyTree(pageKey);
       stores.ink.getState().unloadPages(pageKey);
-      await database.deleteKeyTree(pageKey);
+      await deletion;
     }
   }
 

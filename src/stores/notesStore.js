@@ -3,9 +3,12 @@ import { createCollection, readHeaders } from '../services/storage/collections';
 import { getDocumentKey } from '../services/storage/pageRefs';
 import {
   assertFieldTypes,
+  assertTimestamp,
   limitRecordSize,
 } from '../services/storage/recordFields';
 import { createLoadDeduplicator } from './loadDeduplicator';
+
+const NOTE_KINDS = ['question', 'passage', 'summary', 'voice'];
 
 const UNLOADED_LIST = { status: 'loading', notes: [], noteCount: 0 };
 
@@ -15,10 +18,12 @@ const NOTE_FORMAT = {
   decode(note) {
     assertFieldTypes(note, {
       id: 'string',
-      kind: 'string',
       answerText: 'string',
-      createdAt: 'string',
     });
+    assertTimestamp(note.createdAt);
+    if (!NOTE_KINDS.includes(note.kind)) {
+      throw new RangeError(`kind ${note.kind} is not one of ${NOTE_KINDS}`);
+    }
     return note;
   },
 };

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { QUESTION_DELAYS_MS } from '../constants/timing';
+import { assertFieldTypes } from '../services/storage/recordFields';
 import { UNREADABLE } from '../services/storage/valueReader';
 import { DEFAULT_TOOL_OPTIONS } from '../theme/inkPalette';
 import { LOOKS } from '../theme/looks';
@@ -62,14 +63,17 @@ function mergeSettings(settings, patch) {
   );
 }
 
+function decodeSettings(settings) {
+  assertFieldTypes(settings, { look: 'string' });
+  return mergeSettings(DEFAULT_SETTINGS, settings);
+}
+
 export function createSettingsStore(database) {
   return createStore((set, get) => ({
     ...DEFAULT_SETTINGS,
 
     async loadSettings() {
-      const settings = await database.readValue(SETTINGS_KEY, value =>
-        mergeSettings(DEFAULT_SETTINGS, value),
-      );
+      const settings = await database.readValue(SETTINGS_KEY, decodeSettings);
       if (settings !== null && settings !== UNREADABLE) {
         set(settings);
       }

@@ -6,17 +6,7 @@ import {
   getRight,
   mergeBoxes,
 } from '../ink/geometry';
-
-/** Strokes, chunks and arrays of chunks are immutable, so a cached result never goes stale. */
-function memoizeByIdentity(computeResult) {
-  const results = new WeakMap();
-  return input => {
-    if (!results.has(input)) {
-      results.set(input, computeResult(input));
-    }
-    return results.get(input);
-  };
-}
+import { memoizeByIdentity } from '../ink/memoizeByIdentity';
 
 function convertToBounds(box) {
   return {

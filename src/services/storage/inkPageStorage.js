@@ -13,8 +13,8 @@ const ANSWER_FORMAT = {
       originX: 'number',
       originY: 'number',
     });
-    // Nothing resumes an answer that was queued or writing when the app quit.
-    return answer.state === 'failed' ? answer : { ...answer, state: 'done' };
+    // An answer stored as queued or writing was cut off when the app quit.
+    return answer.state === 'done' ? answer : { ...answer, state: 'failed' };
   },
 };
 

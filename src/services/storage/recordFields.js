@@ -12,6 +12,12 @@ export function assertFieldTypes(record, fieldTypes) {
   }
 }
 
+export function assertTimestamp(timestamp) {
+  if (Number.isNaN(Date.parse(timestamp))) {
+    throw new RangeError(`timestamp ${timestamp} is not a date`);
+  }
+}
+
 /** Returns `record`, with its longest strings truncated if it exceeds the size of one value. */
 export function limitRecordSize(record, maxStringLength = MAX_JSON_LENGTH) {
   const text = JSON.stringify(record, (name, value) =>

@@ -2,6 +2,7 @@
 // which is drawing order. `index` identifies a chunk while its page is in memory.
 import { v7 as createSortableId } from 'uuid';
 import { clamp } from '../../ink/geometry';
+import { DEFAULT_PRESSURE } from '../../ink/strokeOutline';
 import { getPageRef } from './pageRefs';
 
 /** Bounds the cost of rewriting and of rendering one chunk. */
@@ -12,9 +13,6 @@ const MAX_CHUNK_POINT_COUNT = 5000;
 
 /** Far outside any page. It bounds the stored length of a coordinate. */
 const MAX_COORDINATE = 1e7;
-
-/** Used for a sample that has no valid pressure: the middle of the range. */
-const DEFAULT_PRESSURE = 0.5;
 
 function roundToHundredths(value) {
   // Adding 0 turns -0 into 0, as JSON does.
