@@ -1,0 +1,81 @@
+import { format } from 'date-fns/format';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, Text, View } from 'react-native';
+import { ANSWER_SOURCE_LABELS } from '../../constants/answerSources';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useStyles } from '../../hooks/useStyles';
+import { GAP } from '../../theme/metrics';
+import { TYPOGRAPHY } from '../../theme/typography';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { getNoteTitle, NOTE_KINDS } from './noteTexts';
+import { useNotePageLabel } from './useNotePageLabel';
+import { WeatherCredit } from './WeatherCredit';
+
+/** The whole question and answer of `note`, with Copy and Delete. */
+export function NoteDetailsSheet({ note, onDelete, onClose }) {
+  const { clipboard } = useServices();
+  const { showToast } = useToast();
+  const styles = useStyles(createStyles);
+  const pageLabel = useNotePageLabel(note);
+  const dateLabel = format(note.createdAt, 'PPp');
+
+  async function copyAnswer() {
+    await clipboard.copyText(note.answerText);
+    showToast({ tone: 'success', title: 'Answer copied' });
+  }
+
+  function closeAndDelete() {
+    onClose();
+    onDelete(note);
+  }
+
+  return (
+    <Sheet isOpen title={NOTE_KINDS[note.kind].label} onClose={onClose}>
+      <View style={styles.heading}>
+        <Text selectable style={styles.title}>
+          {getNoteTitle(note)}
+        </Text>
+        <Text style={styles.details}>
+          {pageLabel ? `${pageLabel} · ${dateLabel}` : dateLabel}
+        </Text>
+      </View>
+      <Text selectable style={styles.answer}>
+        {note.answerText}
+      </Text>
+      <Text style={styles.details}>
+        Answered by {ANSWER_SOURCE_LABELS[note.source]}
+      </Text>
+      {note.source === 'weather' && <WeatherCredit />}
+      <View style={styles.actions}>
+        <Button
+          variant="plain"
+          icon={Trash}
+          label="Delete note"
+          onPress={closeAndDelete}
+          style={styles.action}
+        />
+        <Button
+          variant="tinted"
+          icon={Copy}
+          label="Copy answer"
+          onPress={copyAnswer}
+          style={styles.action}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    heading: { gap: 3 },
+    title: { ...TYPOGRAPHY.rowTitle, color: colors.text },
+    details: { ...TYPOGRAPHY.subtitle, color: colors.textMuted },
+    answer: { ...TYPOGRAPHY.body, color: colors.text },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginTop: 4 },
+    action: { flexGrow: 1 },
+  });
+}
