@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStores } from '../context/StoresContext';
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TabletScreen } from '../screens/Tablet/TabletScreen';
@@ -18,6 +19,7 @@ export function ScreenStack() {
       screenListeners={{ state: flushWrites }}
     >
       <Stack.Screen name="Tablet" component={TabletScreen} />
+      <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
