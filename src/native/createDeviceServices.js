@@ -11,8 +11,10 @@ import { createFilePicker } from './filePicker';
 import { createFileSystem } from './fileSystem';
 import { createHaptics } from './haptics';
 import { createLocation } from './location';
+import { createModelFileRuntime } from './modelFileRuntime';
 import { createPermissions } from './permissions';
 import { createShareSheet } from './shareSheet';
+import { createSystemModel } from './systemModel';
 
 /** Returns a component whose module, and the library behind it, loads on its first render. */
 function createDeferredComponent(loadComponent) {
@@ -41,8 +43,10 @@ export function createDeviceServices() {
     haptics: createHaptics(),
     keyValueStore: createAsyncStorage('quillback'),
     location: createLocation(),
+    modelFileRuntime: createModelFileRuntime(),
     permissions: createPermissions(createAsyncStorage('permission-refusals')),
     shareSheet: createShareSheet(),
+    systemModel: createSystemModel(),
     weatherSource: createWeatherSource(),
     PdfPageView: createDeferredComponent(
       () => require('./PdfPageView').PdfPageView,

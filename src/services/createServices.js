@@ -1,3 +1,6 @@
+import { createAssistant } from './assistant/createAssistant';
+import { createResponder } from './assistant/createResponder';
+import { createRouter } from './assistant/router/createRouter';
 import { createPdfService } from './pdf/createPdfService';
 
 /**
@@ -8,5 +11,8 @@ import { createPdfService } from './pdf/createPdfService';
 export function createServices(deviceServices) {
   const services = { ...deviceServices };
   services.pdf ??= createPdfService(services);
+  services.router ??= createRouter();
+  services.assistant ??= createAssistant(services);
+  services.responder ??= createResponder(services);
   return services;
 }
