@@ -1,10 +1,13 @@
 import { ServiceError } from '../errors';
+import { deleteExports } from './export/exportFiles';
 import { MAX_PAGE_COUNT } from './limits';
 import { openPdfFile } from './pdfFile';
 import { createPdfReader } from './pdfReader';
 
 /** `services` holds fileSystem, assetReader and deviceInfo. */
 export function createPdfService(services) {
+  let previousExport = Promise.resolve();
+
   /** Returns a reader, which the caller must close. */
   async function openDocument(path) {
     return createPdfReader(await openPdfFile(services, path));
@@ -29,5 +32,22 @@ export function createPdfService(services) {
     }
   }
 
-  return { openDocument, validateFile };
+  /**
+   * Writes an annotated copy and returns its path; see exportDocument.js. Exports
+   * run one at a time, because a cancelled one holds its memory until it stops.
+   */
+  function exportDocument(request, options) {
+    previousExport = Promise.allSettled([previousExport]).then(async () => {
+      const exporter = await import('./export/exportDocument');
+      return exporter.exportDocument(services, request, options);
+    });
+    return previousExport;
+  }
+
+  return {
+    openDocument,
+    validateFile,
+    exportDocument,
+    deleteExports: () => deleteExports(services.fileSystem),
+  };
 }

@@ -13,14 +13,20 @@ export function transformPoint(matrix, x, y) {
   return { x: vector.x + matrix[4], y: vector.y + matrix[5] };
 }
 
+export function getCorners(box) {
+  return [
+    { x: box.x, y: box.y },
+    { x: getRight(box), y: box.y },
+    { x: getRight(box), y: getBottom(box) },
+    { x: box.x, y: getBottom(box) },
+  ];
+}
+
 /** Returns the bounding box of the transformed corners of `box`. */
 export function transformBox(matrix, box) {
-  return getBoundingBox([
-    transformPoint(matrix, box.x, box.y),
-    transformPoint(matrix, getRight(box), box.y),
-    transformPoint(matrix, box.x, getBottom(box)),
-    transformPoint(matrix, getRight(box), getBottom(box)),
-  ]);
+  return getBoundingBox(
+    getCorners(box).map(({ x, y }) => transformPoint(matrix, x, y)),
+  );
 }
 
 /** Returns a rotation that is clockwise when y points down. */

@@ -6,7 +6,7 @@ const CONTEXT_BEFORE_LENGTH = 32;
 const CONTEXT_AFTER_LENGTH = 64;
 
 /** Removes accents and typographic variants without changing any index. */
-function foldText(text) {
+export function foldText(text) {
   return text
     .replace(/[\u00c0-\u024f\u0386-\u03ce\u1e00-\u1eff]/g, letter =>
       letter.normalize('NFD').charAt(0),
