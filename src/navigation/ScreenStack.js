@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStores } from '../context/StoresContext';
+import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -20,6 +21,12 @@ export function ScreenStack() {
     >
       <Stack.Screen name="Tablet" component={TabletScreen} />
       <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen
+        name="Document"
+        component={DocumentScreen}
+        // The back swipe would take a stroke that starts at the edge.
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>

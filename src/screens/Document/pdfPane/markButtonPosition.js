@@ -1,0 +1,31 @@
+import { clamp } from '../../../ink/geometry';
+
+/** Space in pt between the button and its mark. */
+const MARK_GAP = 10;
+
+/**
+ * Returns the top left corner, in the pane, of a button beside `markBox` (page
+ * units): on its right if there is room, else above it, else below it.
+ */
+export function getMarkButtonPosition(
+  { markBox, buttonSize },
+  transform,
+  { paneSize, insets },
+) {
+  'worklet';
+  const top = markBox.y * transform.scale + transform.y;
+  const bottom = top + markBox.height * transform.scale;
+  const right = (markBox.x + markBox.width) * transform.scale + transform.x;
+  const maxX = paneSize.width - insets.right - buttonSize.width;
+  const maxY = paneSize.height - insets.bottom - buttonSize.height;
+  const aboveY = top - MARK_GAP - buttonSize.height;
+
+  let y = (top + bottom - buttonSize.height) / 2;
+  if (right + MARK_GAP > maxX) {
+    y = aboveY >= insets.top ? aboveY : bottom + MARK_GAP;
+  }
+  return {
+    x: clamp(right + MARK_GAP, insets.left, maxX),
+    y: clamp(y, insets.top, maxY),
+  };
+}
