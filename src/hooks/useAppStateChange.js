@@ -1,14 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** Calls `onChange` with 'active', 'inactive' (iOS only) or 'background'. */
 export function useAppStateChange(onChange) {
-  const handleChange = useEffectEvent(onChange);
+  const handleChange = useLatestCallback(onChange);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState =>
-      handleChange(appState),
-    );
+    const subscription = AppState.addEventListener('change', handleChange);
     return () => subscription.remove();
-  }, []);
+  }, [handleChange]);
 }

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../context/ServicesContext';
 
 /**
@@ -10,7 +11,7 @@ export function useBackHandler(isActive, onBack) {
   const { backHandler } = useServices();
   const navigation = useContext(NavigationContext);
 
-  const handleBackPress = useEffectEvent(() => {
+  const handleBackPress = useLatestCallback(() => {
     if (navigation && !navigation.isFocused()) {
       return false;
     }
@@ -22,9 +23,10 @@ export function useBackHandler(isActive, onBack) {
     if (!isActive) {
       return undefined;
     }
-    const subscription = backHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
+    const subscription = backHandler.addEventListener(
+      'hardwareBackPress',
+      handleBackPress,
     );
     return () => subscription.remove();
-  }, [backHandler, isActive]);
+  }, [backHandler, handleBackPress, isActive]);
 }
