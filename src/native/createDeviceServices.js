@@ -38,7 +38,7 @@ export function createDeviceServices() {
     connectivity: createConnectivity(),
     deviceInfo: createDeviceInfo(),
     dictation: createDictation(),
-    filePicker: createFilePicker(),
+    filePicker: createFilePicker(fileSystem),
     fileSystem,
     haptics: createHaptics(),
     keyValueStore: createAsyncStorage('quillback'),

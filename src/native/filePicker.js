@@ -44,6 +44,13 @@ async function copyPickedFile({ uri }, destinationPath, { onProgress } = {}) {
   onProgress?.(1);
 }
 
-export function createFilePicker() {
-  return { pickFile, copyPickedFile };
+export function createFilePicker(fileSystem) {
+  /** Deletes iOS's temporary copy, if it is still there. On Android `uri` is the user's original. */
+  async function discardPickedFile({ uri }) {
+    if (Platform.OS === 'ios') {
+      await fileSystem.deleteFile(uri);
+    }
+  }
+
+  return { pickFile, copyPickedFile, discardPickedFile };
 }

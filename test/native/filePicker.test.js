@@ -1,10 +1,12 @@
 import { createNativeError, selectPlatform } from './support/nativeModules';
 import { NativeModules } from 'react-native';
 import { createFilePicker } from '../../src/native/filePicker';
+import { createFileSystem } from '../../src/native/fileSystem';
 import { installFakeTimers } from '../support/fakeTimers';
 
 const { FileAccess, RNDocumentPicker } = NativeModules;
-const { pickFile, copyPickedFile } = createFilePicker();
+const { pickFile, copyPickedFile, discardPickedFile } =
+  createFilePicker(createFileSystem());
 
 const FILE_NAME = 'Ch 3: 50% café #2 你好.PDF';
 const PICKED_URIS = {
@@ -71,6 +73,12 @@ test("iOS leaves no second copy in the picker's inbox", async () => {
   expect(FileAccess.disk.files.has(`/inbox/${FILE_NAME}`)).toBe(false);
 });
 
+test('discarding deletes the temporary copy on iOS', async () => {
+  await discardPickedFile({ uri: PICKED_URIS.ios });
+
+  expect(FileAccess.disk.files.has(`/inbox/${FILE_NAME}`)).toBe(false);
+});
+
 describe.each(['android', 'ios'])('on %s', platformName => {
   selectPlatform(platformName);
   installFakeTimers();
@@ -82,12 +90,18 @@ describe.each(['android', 'ios'])('on %s', platformName => {
   });
 });
 
-describe('an Android copy', () => {
+describe('with a content URI', () => {
   selectPlatform('android');
   installFakeTimers();
   const pickedFile = { uri: PICKED_URIS.android };
 
-  test('reports the copied fraction', async () => {
+  test("discarding keeps the user's original", async () => {
+    await discardPickedFile(pickedFile);
+
+    expect(FileAccess.disk.files.has(pickedFile.uri)).toBe(true);
+  });
+
+  test('a copy reports the copied fraction', async () => {
     FileAccess.cp.mockImplementation(() => {
       FileAccess.disk.files.set(DESTINATION_PATH, Buffer.from('%'));
       return new Promise(resolve => setTimeout(resolve, 200));
@@ -100,7 +114,7 @@ describe('an Android copy', () => {
     expect(onProgress.mock.calls).toEqual([[0.25], [1]]);
   });
 
-  test('rejects with no-space when the disk fills', async () => {
+  test('a copy rejects with no-space when the disk fills', async () => {
     FileAccess.disk.freeSpace = 1;
 
     await expect(

@@ -37,7 +37,7 @@ export function createFileAccessModule() {
 
   function listTree(rootPath) {
     return [...directories, ...files.keys()].filter(entryPath =>
-      `${entryPath}/`.startsWith(`${rootPath}/`),
+      `${entryPath}/`.startsWith(`${decodePath(rootPath)}/`),
     );
   }
 

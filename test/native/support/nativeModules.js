@@ -48,6 +48,7 @@ function createNativeModules() {
     RNDeviceInfo: {
       ...createMockModule(),
       appVersion: '1.2.3',
+      getLastUpdateTime: async () => 1,
       getTotalMemory: async () => 2 ** 33,
     },
     RNDocumentPicker: createMockModule('pick'),
