@@ -66,7 +66,7 @@ export function createDictationSession(
 
   function handleError(error) {
     // Recognizers also report the ordinary end of speech, or a stop, as an error.
-    if (error.code === 'no-speech' || (state === 'stopping' && transcript)) {
+    if (error.code === 'no-speech' || state === 'stopping') {
       finishSession();
     } else {
       endSession();

@@ -73,6 +73,14 @@ test('an error after stop() keeps the text', () => {
   expect(session.calls.at(-1)).toEqual(['final', 'hi']);
 });
 
+test('an error after stop() without text is reported as no speech', () => {
+  session.stop();
+
+  emitEvent('dictationError', { code: '203' });
+
+  expect(session.calls).toEqual([['error', 'no-speech']]);
+});
+
 test('stop() ends the session even without a final result', () => {
   session.stop();
   emitResult('late words');
