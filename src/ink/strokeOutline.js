@@ -1,6 +1,7 @@
 import { getStroke } from 'perfect-freehand';
 
-import { clamp, getBoundingBox, getCenter, getDistance } from './geometry';
+import { getCenterLine } from './centerLine';
+import { getBoundingBox, getCenter, getDistance } from './geometry';
 
 /** Opacity of a highlighter stroke, which is also blended with Multiply. */
 export const HIGHLIGHTER_OPACITY = 0.45;
@@ -19,12 +20,6 @@ const NORMALIZED_WIDTH = 8;
 
 /** Outline vertices closer than this fraction of the width add no visible detail. */
 const MIN_EDGE_RATIO = 0.15;
-
-/** A curve is cut into straight pieces that each turn by about this angle (10°). */
-const PIECE_TURN_ANGLE = Math.PI / 18;
-
-/** A sharper turn between two samples (60°) is a corner and is not rounded. */
-const CORNER_ANGLE = Math.PI / 3;
 
 const DOT_VERTEX_COUNT = 16;
 
@@ -46,53 +41,6 @@ function sanitizePoints(points) {
         ? point
         : { ...point, pressure: DEFAULT_PRESSURE },
     );
-}
-
-/** Returns the signed turn at `points[index]`, or 0 at an end or a corner. */
-function getTurnAngle(points, index) {
-  if (index === 0 || index === points.length - 1) {
-    return 0;
-  }
-  const inX = points[index].x - points[index - 1].x;
-  const inY = points[index].y - points[index - 1].y;
-  const outX = points[index + 1].x - points[index].x;
-  const outY = points[index + 1].y - points[index].y;
-  const angle = Math.atan2(inX * outY - inY * outX, inX * outX + inY * outY);
-  return Math.abs(angle) < CORNER_ANGLE ? angle : 0;
-}
-
-/**
- * Returns the centre line as [x, y, pressure] tuples, multiplied by `scale`. Fast
- * writing is sampled sparsely, so a segment that turns the same way at both ends
- * is replaced by an arc.
- */
-function getCenterLine(points, scale) {
-  const centerLine = [];
-  let startTurn = 0;
-  points.forEach((start, index) => {
-    const end = points[index + 1] ?? start;
-    const endTurn = end === start ? 0 : getTurnAngle(points, index + 1);
-    // The smaller of the two turns, or 0 when their directions differ.
-    const turn = clamp(startTurn, Math.min(endTurn, 0), Math.max(endTurn, 0));
-    const deltaX = end.x - start.x;
-    const deltaY = end.y - start.y;
-    const maxPieceCount = (getDistance(start, end) * scale) / NORMALIZED_WIDTH;
-    const pieceCount = Math.max(
-      Math.ceil(Math.min(Math.abs(turn) / PIECE_TURN_ANGLE, maxPieceCount)),
-      1,
-    );
-    for (let pieceIndex = 0; pieceIndex < pieceCount; pieceIndex++) {
-      const along = pieceIndex / pieceCount;
-      const across = (turn / 2) * along * (1 - along);
-      centerLine.push([
-        (start.x + deltaX * along + deltaY * across) * scale,
-        (start.y + deltaY * along - deltaX * across) * scale,
-        start.pressure + (end.pressure - start.pressure) * along,
-      ]);
-    }
-    startTurn = endTurn;
-  });
-  return centerLine;
 }
 
 function getDotOutline(stroke, points) {
@@ -128,9 +76,15 @@ export function getStrokeOutline(stroke) {
   }
 
   const scale = NORMALIZED_WIDTH / width;
-  const vertices = getStroke(getCenterLine(points, scale), {
+  const centerLine = getCenterLine(points, width).map(({ x, y, pressure }) => [
+    x * scale,
+    y * scale,
+    pressure,
+  ]);
+  const vertices = getStroke(centerLine, {
     size: NORMALIZED_WIDTH,
     thinning: THINNING_BY_TOOL[tool],
+    smoothing: MIN_EDGE_RATIO,
     // Streamlining would pull the ink away from where the pen went.
     streamline: 0,
     simulatePressure: false,

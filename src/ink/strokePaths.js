@@ -1,9 +1,8 @@
 // SVG path data for ink. Every shape winds the same way, so shapes that are
 // joined into one path add up under the nonzero fill rule.
 import { getDistance } from './geometry';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import { getStrokeOutline } from './strokeOutline';
-
-const pathByStroke = new WeakMap();
 
 /** Hundredths of a unit are finer than a pixel at the largest zoom. */
 function formatPair(first, second) {
@@ -28,13 +27,10 @@ export function getCapsulePath(start, end) {
 }
 
 /** Returns the filled outline of a saved `stroke`, or '' when it has none. */
-export function getStrokePath(stroke) {
-  if (!pathByStroke.has(stroke)) {
-    const pairs = getStrokeOutline(stroke).map(({ x, y }) => formatPair(x, y));
-    pathByStroke.set(stroke, pairs.length > 0 ? `M${pairs.join('L')}Z` : '');
-  }
-  return pathByStroke.get(stroke);
-}
+export const getStrokePath = memoizeByIdentity(stroke => {
+  const pairs = getStrokeOutline(stroke).map(({ x, y }) => formatPair(x, y));
+  return pairs.length > 0 ? `M${pairs.join('L')}Z` : '';
+});
 
 /**
  * Returns [{ id, color, path }] in drawing order. Each SVG path is a native view,

@@ -1,8 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { readTransform } from '../../hooks/usePageViewport';
 import { getPlaneTransformStyle } from '../../ink/projection';
+
+/** A view that takes no touches itself, though its children may. */
+function Layer({ style, ...viewProps }) {
+  return <View {...viewProps} style={[styles.layer, style]} />;
+}
+
+const AnimatedLayer = Animated.createAnimatedComponent(Layer);
 
 /**
  * Positions `children`, which are laid out in page units, in the pane: by the
@@ -25,24 +32,23 @@ export function PagePlane({ viewport, projection, children }) {
   });
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.plane, planeStyle]}>
-      <Animated.View
+    <AnimatedLayer style={[StyleSheet.absoluteFill, planeStyle]}>
+      <AnimatedLayer
         testID="ink-page"
         style={[styles.page, layout.pageSize, pageStyle]}
       >
         {children}
-      </Animated.View>
-    </Animated.View>
+      </AnimatedLayer>
+    </AnimatedLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  plane: { pointerEvents: 'box-none' },
+  layer: { pointerEvents: 'box-none' },
   page: {
     position: 'absolute',
     top: 0,
     left: 0,
     transformOrigin: 'top left',
-    pointerEvents: 'box-none',
   },
 });

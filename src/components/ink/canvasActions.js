@@ -84,10 +84,8 @@ function beginStroke(canvas, { touch }) {
   'worklet';
   canvas.tablePose?.isHeld.set(true);
   stopTransform(canvas.sharedTransform);
-  const { tool, handlers } = canvas;
   const { scale } = locatePoint(canvas, touch);
-  const sample = addSample(canvas, touch);
-  scheduleOnRN(handlers.onStrokeBegin, { tool, scale, sample });
+  scheduleOnRN(canvas.handlers.onStrokeBegin, addSample(canvas, touch), scale);
 }
 
 function endStroke(canvas, { type }) {

@@ -56,11 +56,17 @@ function startEraser({ ink, pageRef, scale, lookId, reveals, onHideItems }) {
   };
 }
 
+/** The UI thread can begin one more stroke just after the read tool was chosen. */
+function startRead() {
+  return { finish() {} };
+}
+
 const STARTERS = {
   pen: startInk,
   highlighter: startInk,
   lasso: startLasso,
   eraser: startEraser,
+  read: startRead,
 };
 
 /** `options` are the props of InkCanvas, the state of the ink store as `ink`, and the page's `scale`. */

@@ -46,13 +46,11 @@ export function useCanvasHandlers(props) {
     }
   });
 
-  // `tool` comes from the UI thread, which may not have seen the latest props.
-  const onStrokeBegin = useLatestCallback(({ tool, scale, sample }) => {
+  const onStrokeBegin = useLatestCallback((sample, scale) => {
     props.onPenDown?.();
     const activeTool = startTool({
       ...props,
       ink: stores.ink.getState(),
-      tool,
       scale,
       lookId,
       onHideItems: setHiddenIds,
