@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useInkStore, useQuestionsStore } from '../../context/StoresContext';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { getRevealedCount, LINE_HEIGHT } from '../../ink/handwriting';
 import { selectInkPage } from '../../stores/inkStore';
 import { selectFollowedAnswer } from '../../stores/questions/questionsStore';
@@ -33,7 +33,7 @@ export function useAnswerScroll({ pageRef, viewport, insets, focusedNoteId }) {
   );
   const shownLineYRef = useRef(null);
 
-  const scrollToLine = useStableCallback(lineY => {
+  const scrollToLine = useLatestCallback(lineY => {
     const { fitScale, pageSize, insets: scrollInsets } = viewport.layout;
     const top = (insets.top - scrollInsets.top) / fitScale;
     const bottom = (insets.bottom - scrollInsets.bottom) / fitScale;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { createTabletPageRef } from '../../services/storage/pageRefs';
 import { createInkQuestionTracker } from '../../stores/questions/inkQuestionTracker';
 
@@ -12,7 +12,7 @@ export function useInkQuestion({ pageRef, isEnabled, getPageText }) {
   const { recognizer } = useServices();
   const [countdown, setCountdown] = useState(null);
   const trackerRef = useRef(null);
-  const readPageText = useStableCallback(() => getPageText?.());
+  const readPageText = useLatestCallback(() => getPageText?.());
 
   useEffect(() => {
     if (!isEnabled) {

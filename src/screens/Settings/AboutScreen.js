@@ -3,18 +3,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {
-  Image,
-  Linking,
-  ScrollView,
-  StyleSheet,
-  Text,
-  View,
-} from 'react-native';
+import { Image, ScrollView, StyleSheet, Text, View } from 'react-native';
 import appIcon from '../../assets/icon/appIcon.png';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { openWeatherProvider } from '../../components/notes/WeatherCredit';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -88,7 +82,7 @@ function WeatherSection() {
         icon={CloudSun}
         title="Open-Meteo.com"
         subtitle="Weather data · CC BY 4.0"
-        onPress={() => Linking.openURL('https://open-meteo.com/')}
+        onPress={openWeatherProvider}
       >
         <ExternalLink size={18} color={colors.iconMuted} />
       </ListRow>
