@@ -21,6 +21,7 @@ import { describeFailure, isQuestionEditable } from './questionFailures';
 export function FailureCard({ failure, onAsk, onEdit, onDismiss }) {
   const { code, question } = failure;
   const { title, message, action } = describeFailure(code);
+  const isEditable = isQuestionEditable(question);
   const styles = useStyles(createStyles);
   const entryStyle = useEntryStyle();
   const navigation = useNavigation();
@@ -47,13 +48,20 @@ export function FailureCard({ failure, onAsk, onEdit, onDismiss }) {
               <Text style={styles.message}>{message}</Text>
             </View>
           </View>
+          {action !== 'choose' &&
+            isEditable &&
+            question.questionText !== '' && (
+              <Text numberOfLines={2} style={styles.question}>
+                You asked “{question.questionText}”
+              </Text>
+            )}
           {action === 'choose' && (
             <CandidateChips
               candidates={[question.questionText, ...question.candidates]}
               onSelect={onAsk}
             />
           )}
-          {(action || isQuestionEditable(question)) && (
+          {(action || isEditable) && (
             <View style={styles.buttons}>
               {action === 'setUp' && (
                 <Button
@@ -71,7 +79,7 @@ export function FailureCard({ failure, onAsk, onEdit, onDismiss }) {
                   onPress={() => onAsk(question.questionText)}
                 />
               )}
-              {isQuestionEditable(question) && (
+              {isEditable && (
                 <Button
                   label="Edit question"
                   variant="plain"
@@ -103,6 +111,11 @@ function createStyles(colors) {
     texts: { flex: 1, gap: 2 },
     title: { ...TYPOGRAPHY.rowTitle, paddingRight: 28, color: colors.text },
     message: { ...TYPOGRAPHY.bodySmall, color: colors.textMuted },
+    question: {
+      ...TYPOGRAPHY.subtitle,
+      fontWeight: '600',
+      color: colors.textMuted,
+    },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     button: { flexGrow: 1 },
     dismiss: { position: 'absolute', top: 4, right: 4 },
