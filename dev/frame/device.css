@@ -21,6 +21,11 @@ body,
   user-select: none;
 }
 
+/* Unlike a phone, a browser scrolls a box with hidden overflow to a focused child. */
+[data-testid^='ink-canvas'] {
+  overflow: clip !important;
+}
+
 /* Safe-area insets (top, right, bottom, left) of a device of the window's size. */
 :root {
   --safe-area-insets: 47px 0 34px 0;

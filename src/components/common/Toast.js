@@ -18,7 +18,7 @@ const TONES = {
   danger: { defaultIcon: CircleAlert, colorKey: 'toastDanger' },
 };
 
-/** Only the action takes touches, so a toast never interrupts a stroke. */
+/** Without an action it lets touches through, so that it never blocks a stroke. */
 export function Toast({
   title,
   message,
@@ -40,7 +40,10 @@ export function Toast({
   }
 
   return (
-    <Animated.View role="alert" style={[styles.toast, entryStyle]}>
+    <Animated.View
+      role="alert"
+      style={[styles.toast, !action && styles.passive, entryStyle]}
+    >
       <View style={styles.content}>
         <Icon size={20} color={colors[colorKey]} />
         <View style={styles.texts}>
@@ -77,8 +80,8 @@ function createStyles(colors) {
       borderRadius: RADII.button,
       backgroundColor: colors.toastBackground,
       boxShadow: colors.floatingShadow,
-      pointerEvents: 'box-none',
     },
+    passive: { pointerEvents: 'none' },
     content: {
       flex: 1,
       minHeight: 50,
@@ -87,7 +90,6 @@ function createStyles(colors) {
       gap: GAP,
       paddingVertical: GAP,
       paddingHorizontal: GUTTER,
-      pointerEvents: 'none',
     },
     texts: { flex: 1 },
     title: { ...TYPOGRAPHY.label, color: colors.toastText },

@@ -31,47 +31,49 @@ function VoiceCard({ dictation, confirmLabel }) {
   const hasFailed = phase === 'failed';
 
   return (
-    <Animated.View style={[styles.anchor, { bottom }, entryStyle]}>
-      <Card role="dialog" aria-label="Dictation" style={styles.card}>
-        {hasFailed ? (
-          <FailureNotice
-            {...describeDictationFailure(errorCode, partialText)}
-          />
-        ) : (
-          <>
-            <ListeningHeader isStarting={phase === 'starting'} />
-            <LevelBars level={level} />
-          </>
-        )}
-        <View style={styles.buttons}>
-          <Button
-            label="Cancel"
-            variant="plain"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            onPress={dictation.cancelDictation}
-            style={styles.flexible}
-          />
-          {hasFailed && partialText === '' ? (
-            <Button
-              label="Try again"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              onPress={dictation.startListening}
-              style={styles.flexible}
+    <View style={[styles.anchor, { bottom }]}>
+      <Animated.View style={[styles.column, entryStyle]}>
+        <Card role="dialog" aria-label="Dictation" style={styles.card}>
+          {hasFailed ? (
+            <FailureNotice
+              {...describeDictationFailure(errorCode, partialText)}
             />
           ) : (
+            <>
+              <ListeningHeader isStarting={phase === 'starting'} />
+              <LevelBars level={level} />
+            </>
+          )}
+          <View style={styles.buttons}>
             <Button
-              label={confirmLabel}
-              icon={Check}
-              disabled={phase === 'starting'}
-              isLoading={phase === 'stopping'}
+              label="Cancel"
+              variant="plain"
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              onPress={dictation.confirmDictation}
+              onPress={dictation.cancelDictation}
               style={styles.flexible}
             />
-          )}
-        </View>
-      </Card>
-    </Animated.View>
+            {hasFailed && partialText === '' ? (
+              <Button
+                label="Try again"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                onPress={dictation.startListening}
+                style={styles.flexible}
+              />
+            ) : (
+              <Button
+                label={confirmLabel}
+                icon={Check}
+                disabled={phase === 'starting'}
+                isLoading={phase === 'stopping'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                onPress={dictation.confirmDictation}
+                style={styles.flexible}
+              />
+            )}
+          </View>
+        </Card>
+      </Animated.View>
+    </View>
   );
 }
 
@@ -133,12 +135,8 @@ function createStyles(colors) {
       alignItems: 'center',
       pointerEvents: 'box-none',
     },
-    card: {
-      width: '100%',
-      maxWidth: 400,
-      gap: 14,
-      boxShadow: colors.floatingShadow,
-    },
+    column: { width: '100%', maxWidth: 400 },
+    card: { gap: 14, boxShadow: colors.floatingShadow },
     header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     halo: {
       padding: 4,

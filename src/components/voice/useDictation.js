@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { usePermission } from '../../hooks/usePermission';
+import { useScreenLeave } from '../../hooks/useScreenLeave';
 
 const IDLE_STATE = { phase: 'idle', partialText: '', errorCode: null };
 
@@ -88,11 +88,11 @@ export function useDictation({ onText }) {
     }
   }
 
-  const interruptDictation = useLatestCallback(() => {
+  function interruptDictation() {
     if (sessionRef.current) {
       failDictation('interrupted');
     }
-  });
+  }
 
   // A pending start survives this: Android's permission prompt also reports 'background'.
   useAppStateChange(appState => {
@@ -101,15 +101,10 @@ export function useDictation({ onText }) {
     }
   });
 
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        isStartPendingRef.current = false;
-        interruptDictation();
-      },
-      [interruptDictation],
-    ),
-  );
+  useScreenLeave(() => {
+    isStartPendingRef.current = false;
+    interruptDictation();
+  });
 
   return {
     ...state,
