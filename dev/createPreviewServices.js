@@ -15,6 +15,7 @@ import { createFakeDictation } from './fakes/createFakeDictation';
 import { createFakeModelFileRuntime } from './fakes/createFakeModelFileRuntime';
 import { createFakeRouter } from './fakes/createFakeRouter';
 import { createFakeSystemModel } from './fakes/createFakeSystemModel';
+import { createFakeSurfaceCameraView } from './fakes/createFakeSurfaceCameraView';
 import { createSampleEvents } from './fakes/createSampleEvents';
 
 const PARIS_COORDINATES = { lat: 48.85661, lon: 2.35222 };
@@ -67,6 +68,7 @@ export function createPreviewServices(parameters) {
       text: parameters.get('speech') ?? undefined,
       outcome: parameters.get('dictation') ?? undefined,
     }),
+    SurfaceCameraView: createFakeSurfaceCameraView(parameters.get('table')),
     PdfPageView: createPdfPageView({ fileSystem, assetReader }),
   };
 }

@@ -7,7 +7,8 @@
 //   focalLength  in screen pt; the optical axis meets the middle of the pane
 //   surfaceY     the height of the surface ahead, or null while none is known
 //   isTracking   false while the other values cannot be trusted
-// A placement is { center, heading, metresPerUnit } of the page in the world.
+// A placement is { center, heading, metresPerPoint }: where the page lies, its turn
+// about y, and the length there of one screen pt at the time when it was placed.
 import {
   createRotation,
   getDotProduct,
@@ -18,25 +19,24 @@ import {
 } from './quaternion';
 import { mapPaneToPage } from './viewport';
 
-/** Beyond this angle from straight down (82°), the surface is seen edge-on. */
+/** Angles from straight down. Past 82° the surface is seen edge-on, so a page is placed within 72°. */
 const MAX_TILT_ANGLE = (82 * Math.PI) / 180;
+const MAX_PLACEMENT_TILT_ANGLE = (72 * Math.PI) / 180;
 
-/** Largest shares of the pane that a new page covers when it is seen from above. */
-const PLACED_WIDTH_RATIO = 0.72;
-const PLACED_HEIGHT_RATIO = 0.72;
+/** Share of the pane's width or height that a new page covers when it is seen from above. */
+const PLACED_SIZE_RATIO = 0.74;
 
 /** Share of the way to a new pose that one frame covers. It hides sensor noise. */
 const POSE_SMOOTHING_RATE = 0.5;
 
 /**
- * Follows the camera-space `ray` to the height `surfaceY`. Returns the world
- * `point` and its `depth` in multiples of `ray`, or null when the ray misses.
+ * Returns the world `point` at the height `surfaceY` that the camera looks at and its
+ * `depth` in metres, or null when the camera is tilted by more than `maxTiltAngle`.
  */
-function castRay({ position, orientation }, ray, surfaceY) {
+function findAimPoint({ position, orientation }, surfaceY, maxTiltAngle) {
   'worklet';
-  const direction = rotateVector(ray, orientation);
-  const cosTilt = -direction.y / Math.hypot(ray.x, ray.y, ray.z);
-  if (cosTilt < Math.cos(MAX_TILT_ANGLE) || surfaceY >= position.y) {
+  const direction = rotateVector({ x: 0, y: 0, z: -1 }, orientation);
+  if (-direction.y < Math.cos(maxTiltAngle) || surfaceY >= position.y) {
     return null;
   }
   const depth = (surfaceY - position.y) / direction.y;
@@ -45,31 +45,30 @@ function castRay({ position, orientation }, ray, surfaceY) {
   return { point: { x, y: surfaceY, z }, depth };
 }
 
-/**
- * Returns the placement that centres the page on the surface under `panePoint`,
- * facing the user, or null when no surface lies there.
- */
-export function placePage(pose, panePoint, { pageSize, paneSize }) {
+/** Returns the placement in the middle of the view, facing the user, or null without a surface there. */
+export function getPlacement(pose) {
   'worklet';
-  const ray = {
-    x: (panePoint.x - paneSize.width / 2) / pose.focalLength,
-    y: (paneSize.height / 2 - panePoint.y) / pose.focalLength,
-    z: -1,
-  };
-  const hit = pose.surfaceY === null ? null : castRay(pose, ray, pose.surfaceY);
-  if (hit === null) {
+  if (!pose?.isTracking || pose.surfaceY === null) {
     return null;
   }
+  const aim = findAimPoint(pose, pose.surfaceY, MAX_PLACEMENT_TILT_ANGLE);
   const right = rotateVector({ x: 1, y: 0, z: 0 }, pose.orientation);
-  const scale = Math.min(
-    (PLACED_WIDTH_RATIO * paneSize.width) / pageSize.width,
-    (PLACED_HEIGHT_RATIO * paneSize.height) / pageSize.height,
+  return (
+    aim && {
+      center: aim.point,
+      heading: Math.atan2(-right.z, right.x),
+      metresPerPoint: aim.depth / pose.focalLength,
+    }
   );
-  return {
-    center: hit.point,
-    heading: Math.atan2(-right.z, right.x),
-    metresPerUnit: (scale * hit.depth) / pose.focalLength,
-  };
+}
+
+/** Returns 'searching', 'ready' (to place), 'placed' or 'lost'. `pose` may be null. */
+export function getTableStatus(pose, isPlaced) {
+  'worklet';
+  if (isPlaced) {
+    return pose?.isTracking ? 'placed' : 'lost';
+  }
+  return getPlacement(pose) === null ? 'searching' : 'ready';
 }
 
 /**
@@ -81,8 +80,8 @@ export function placePage(pose, panePoint, { pageSize, paneSize }) {
  */
 export function getProjection(pose, placement, { pageSize, paneSize }) {
   'worklet';
-  const { center, heading, metresPerUnit } = placement;
-  const pivot = castRay(pose, { x: 0, y: 0, z: -1 }, center.y);
+  const { center, heading, metresPerPoint } = placement;
+  const pivot = findAimPoint(pose, center.y, MAX_TILT_ANGLE);
   if (pivot === null) {
     return null;
   }
@@ -95,7 +94,11 @@ export function getProjection(pose, placement, { pageSize, paneSize }) {
   });
 
   const pointsPerMetre = pose.focalLength / pivot.depth;
-  const scale = metresPerUnit * pointsPerMetre;
+  const fitScale = Math.min(
+    paneSize.width / pageSize.width,
+    paneSize.height / pageSize.height,
+  );
+  const scale = PLACED_SIZE_RATIO * fitScale * metresPerPoint * pointsPerMetre;
   const offset = {
     x: (center.x - pivot.point.x) * pointsPerMetre,
     y: 0,

@@ -48,6 +48,9 @@ export function createDeviceServices() {
     shareSheet: createShareSheet(),
     systemModel: createSystemModel(),
     weatherSource: createWeatherSource(),
+    SurfaceCameraView: createDeferredComponent(
+      () => require('./SurfaceCameraView').SurfaceCameraView,
+    ),
     PdfPageView: createDeferredComponent(
       () => require('./PdfPageView').PdfPageView,
     ),

@@ -1,4 +1,12 @@
+/** Table mode shows the room, which is the same in both themes. */
+const TABLE_COLORS = {
+  cameraBackground: '#1C1917',
+  cameraShade: '0px 0px 50px 44px #00000047',
+  tableShadow: '0px 12px 26px #00000073',
+};
+
 const LIGHT_COLORS = {
+  ...TABLE_COLORS,
   accent: '#1E88FF',
   accentStrong: '#1565C0',
   accentTint: '#E0EEFE',
@@ -46,6 +54,7 @@ const LIGHT_COLORS = {
 };
 
 const DARK_COLORS = {
+  ...TABLE_COLORS,
   accent: '#00E592',
   accentStrong: '#00E592',
   accentTint: '#00E5922E',

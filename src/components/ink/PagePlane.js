@@ -4,6 +4,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { readTransform } from '../../hooks/usePageViewport';
 import { getPlaneTransformStyle } from '../../ink/projection';
 
+/** A page that the camera does not see is moved this far, so that its buttons take no taps. */
+const OUT_OF_VIEW_OFFSET = 10000;
+
 /** A view that takes no touches itself, though its children may. */
 function Layer({ style, ...viewProps }) {
   return <View {...viewProps} style={[styles.layer, style]} />;
@@ -19,11 +22,13 @@ export function PagePlane({ viewport, projection, children }) {
   const { layout, sharedTransform } = viewport;
 
   const planeStyle = useAnimatedStyle(() => {
-    const current = projection?.get();
-    return {
-      opacity: current === null ? 0 : 1,
-      transform: current ? getPlaneTransformStyle(current) : [{ scale: 1 }],
-    };
+    if (!projection) {
+      return { opacity: 1, transform: [{ translateX: 0 }] };
+    }
+    const current = projection.get();
+    return current
+      ? { opacity: current.opacity, transform: getPlaneTransformStyle(current) }
+      : { opacity: 0, transform: [{ translateX: OUT_OF_VIEW_OFFSET }] };
   });
   const pageStyle = useAnimatedStyle(() => {
     const { scale, x, y } =

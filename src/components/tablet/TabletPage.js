@@ -9,6 +9,8 @@ import {
   getPageKey,
 } from '../../services/storage/pageRefs';
 import { selectNotebook } from '../../stores/notebooksStore';
+import { TableCamera } from '../table/TableCamera';
+import { TablePrompt } from '../table/TablePrompt';
 import { PageLoadFailure } from './PageLoadFailure';
 import { TabletSurface } from './TabletSurface';
 import { useAnswerAccessibility } from './useAnswerAccessibility';
@@ -16,12 +18,13 @@ import { useAnswerAccessibility } from './useAnswerAccessibility';
 /**
  * Fills its pane with the current page of `notebookRef`. `insets` is what toolbars
  * cover, and `hiddenHeight` the part of the pane that is off screen for now.
- * TabletSurface describes the other props.
+ * `table` is the screen's useTableMode, if any. TabletSurface describes the other props.
  */
 export function TabletPage({
   notebookRef,
   insets,
   hiddenHeight = 0,
+  table,
   ...surfaceProps
 }) {
   const { documentId, page } = notebookRef;
@@ -36,6 +39,7 @@ export function TabletPage({
   const blankPageSize = paneSize && createPageSize(paneSize, paneInsets);
   const pageRef = createTabletPageRef(notebookRef, currentIndex);
   const { size } = pages.find(({ index }) => index === currentIndex);
+  const isOnTable = paneSize && table?.isActive;
   useAnswerAccessibility(notebookRef);
 
   useEffect(() => {
@@ -54,6 +58,7 @@ export function TabletPage({
       onLayout={handleLayout}
       style={[styles.pane, { backgroundColor: pageColors.page }]}
     >
+      {isOnTable && <TableCamera table={table} paneSize={paneSize} />}
       {status === 'failed' && (
         <PageLoadFailure onRetry={() => loadNotebook(notebookRef)} />
       )}
@@ -64,9 +69,11 @@ export function TabletPage({
           size={size ?? blankPageSize}
           paneSize={paneSize}
           insets={{ ...paneInsets, bottom: insets.bottom + hiddenHeight }}
+          table={table}
           {...surfaceProps}
         />
       )}
+      {isOnTable && <TablePrompt table={table} insets={paneInsets} />}
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { selectInkPage } from '../../stores/inkStore';
 import { selectDissolvingStrokes } from '../../stores/questions/questionsStore';
 import { fitPageToStroke } from '../../stores/questions/tabletPages';
 import { InkCanvas } from '../ink/InkCanvas';
+import { TableSheet } from '../table/TableSheet';
+import { useTablePose } from '../table/useTablePose';
 import { AnswerCaptions } from './AnswerCaptions';
 import { DictationPreview } from './DictationPreview';
 import { PageLoadFailure } from './PageLoadFailure';
@@ -36,6 +38,7 @@ export function TabletSurface({
   getPageText,
   dictationText,
   focusedNoteId,
+  table,
   onPenDown,
   onStrokeAdded,
   children,
@@ -43,6 +46,7 @@ export function TabletSurface({
   const stores = useStores();
   const { lookId, pageColors } = useAppearance();
   const viewport = usePageViewport(getViewportOptions(size, paneSize, insets));
+  const tablePose = useTablePose(table, viewport.layout);
   const status = useInkStore(state => selectInkPage(state, pageRef).status);
   const reveals = useQuestionsStore(state => state.reveals);
   const dissolvingStrokes = useQuestionsStore(state =>
@@ -81,15 +85,21 @@ export function TabletSurface({
   }
   return (
     <>
-      <PageTexture
-        lookId={lookId}
-        {...paneSize}
-        scale={viewport.layout.fitScale}
-        offsetY={viewport.sharedTransform.y}
-      />
+      {!tablePose && (
+        <PageTexture
+          lookId={lookId}
+          {...paneSize}
+          scale={viewport.layout.fitScale}
+          offsetY={viewport.sharedTransform.y}
+        />
+      )}
       <InkCanvas
         pageRef={pageRef}
         viewport={viewport}
+        tablePose={tablePose}
+        background={
+          tablePose && <TableSheet pageSize={viewport.layout.pageSize} />
+        }
         tool={tool}
         color="default"
         width={PEN_WIDTH}

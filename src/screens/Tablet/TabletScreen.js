@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
+import { PlacementControls } from '../../components/table/PlacementControls';
+import { useTableMode } from '../../components/table/useTableMode';
 import { TabletControls } from '../../components/tablet/TabletControls';
 import { TabletPage } from '../../components/tablet/TabletPage';
 import { useDictation } from '../../components/voice/useDictation';
@@ -16,8 +18,8 @@ import { useDiscardedAnswerToast } from './useDiscardedAnswerToast';
 import { CONTROL_ROW_GAP, useTabletLayout } from './useTabletLayout';
 import { useTranscription } from './useTranscription';
 
-function getStatusBarStyle({ isDark }) {
-  return isDark ? 'light-content' : 'dark-content';
+function getStatusBarStyle({ isDark }, table) {
+  return isDark || table.isActive ? 'light-content' : 'dark-content';
 }
 
 export function TabletScreen({ route }) {
@@ -30,6 +32,8 @@ export function TabletScreen({ route }) {
   const [hasStartedWriting, setHasStartedWriting] = useState(false);
   const transcription = useTranscription();
   const dictation = useDictation({ onText: submitSpeech });
+  const table = useTableMode();
+  const PageControls = table.isActive ? PlacementControls : TabletControls;
   const pageMode = transcription.isActive ? 'transcribe' : mode;
   useDiscardedAnswerToast();
 
@@ -49,6 +53,7 @@ export function TabletScreen({ route }) {
     <TabletToolbar
       tool={tool}
       transcription={transcription}
+      table={table}
       onToolChange={setTool}
       onDictate={dictation.startListening}
     />
@@ -56,12 +61,15 @@ export function TabletScreen({ route }) {
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar barStyle={getStatusBarStyle(pageColors)} />}
+      {isFocused && (
+        <StatusBar barStyle={getStatusBarStyle(pageColors, table)} />
+      )}
       <TabletPage
         notebookRef={HOME_NOTEBOOK_REF}
         mode={pageMode}
         tool={tool}
         insets={pageInsets}
+        table={table}
         dictationText={dictation.partialText}
         focusedNoteId={route.params?.focusedNote?.id}
         onPenDown={() => setHasStartedWriting(true)}
@@ -81,9 +89,9 @@ export function TabletScreen({ route }) {
       {!dictation.isActive && (
         <View style={[styles.bar, bottomBarStyle]}>
           {!transcription.isActive && (
-            <TabletControls notebookRef={HOME_NOTEBOOK_REF}>
+            <PageControls table={table} notebookRef={HOME_NOTEBOOK_REF}>
               {isWide && toolbar}
-            </TabletControls>
+            </PageControls>
           )}
           {(!isWide || transcription.isActive) && toolbar}
         </View>

@@ -1,3 +1,4 @@
+import Box from 'lucide-react-native/icons/box';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Mic from 'lucide-react-native/icons/mic';
 import PenTool from 'lucide-react-native/icons/pen-tool';
@@ -27,6 +28,7 @@ const INPUT_MODES = {
 export function TabletToolbar({
   tool,
   transcription,
+  table,
   onToolChange,
   onDictate,
 }) {
@@ -90,6 +92,12 @@ export function TabletToolbar({
         label="Transcribe"
         isActive={transcription.isActive}
         onPress={toggleTranscription}
+      />
+      <IconButton
+        icon={Box}
+        label="Table mode"
+        isActive={table.isActive}
+        onPress={() => table.switchTableMode(!table.isActive)}
       />
     </Toolbar>
   );
