@@ -2,6 +2,7 @@ import { createAssistant } from './assistant/createAssistant';
 import { createResponder } from './assistant/createResponder';
 import { createRouter } from './assistant/router/createRouter';
 import { createPdfService } from './pdf/createPdfService';
+import { createRecognizer } from './recognizer/createRecognizer';
 
 /**
  * Completes `deviceServices` with the services written in plain JavaScript. The
@@ -11,6 +12,7 @@ import { createPdfService } from './pdf/createPdfService';
 export function createServices(deviceServices) {
   const services = { ...deviceServices };
   services.pdf ??= createPdfService(services);
+  services.recognizer ??= createRecognizer(services);
   services.router ??= createRouter();
   services.assistant ??= createAssistant(services);
   services.responder ??= createResponder(services);

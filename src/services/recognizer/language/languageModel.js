@@ -1,0 +1,98 @@
+// Scores a text one character at a time. The `score` of a state is the natural
+// logarithm of the probability of its text, with the last word as a prefix.
+import {
+  CAPITAL_COST,
+  getCharacterCost,
+  getCharacterKind,
+} from './characterCosts';
+import {
+  ROOT_NODE,
+  START_CONTEXT,
+  WORD_BOUNDARY,
+  advanceContext,
+  getLetterIndex,
+} from './lexiconFormat';
+import { NO_NODE } from './loadLexicon';
+
+/** Share of words that are not in the lexicon. They are scored by their spelling. */
+const UNKNOWN_WORD_PROBABILITY = 0.03;
+
+export const INITIAL_LANGUAGE_STATE = {
+  score: 0,
+  /** The score without the word being written. */
+  settledScore: 0,
+  character: ' ',
+  kind: 'space',
+  /** The kind of the last character that is not a space or a parenthesis. */
+  tokenKind: 'space',
+  wordLength: 0,
+  isCapitalized: false,
+  node: ROOT_NODE,
+  previousWordNode: NO_NODE,
+  spellingContext: START_CONTEXT,
+  spellingProbability: UNKNOWN_WORD_PROBABILITY,
+};
+
+/** Returns the score of `state` with its last word complete. */
+export function getFinalScore(lexicon, state) {
+  if (state.wordLength === 0) {
+    return state.score;
+  }
+  const wordProbability =
+    lexicon.getWordProbability(state.node) +
+    state.spellingProbability *
+      lexicon.getSpellingProbability(state.spellingContext, WORD_BOUNDARY);
+  return (
+    state.settledScore +
+    Math.log(wordProbability) +
+    lexicon.getPairBonus(state.previousWordNode, state.node) +
+    (state.isCapitalized && lexicon.isName(state.node) ? CAPITAL_COST : 0)
+  );
+}
+
+function appendLetter(lexicon, state, character, kind) {
+  const letterIndex = getLetterIndex(character);
+  const node = lexicon.findChild(state.node, letterIndex);
+  const settledScore =
+    state.settledScore - getCharacterCost(character, kind, state);
+  const spellingProbability =
+    state.spellingProbability *
+    lexicon.getSpellingProbability(state.spellingContext, letterIndex);
+  return {
+    score:
+      settledScore +
+      Math.log(lexicon.getPrefixProbability(node) + spellingProbability),
+    settledScore,
+    character,
+    kind,
+    tokenKind: kind,
+    wordLength: state.wordLength + 1,
+    isCapitalized:
+      state.wordLength === 0 ? kind === 'upper' : state.isCapitalized,
+    node,
+    previousWordNode: state.previousWordNode,
+    spellingContext: advanceContext(state.spellingContext, letterIndex),
+    spellingProbability,
+  };
+}
+
+function appendSeparator(lexicon, state, character, kind) {
+  const score =
+    getFinalScore(lexicon, state) - getCharacterCost(character, kind, state);
+  return {
+    ...INITIAL_LANGUAGE_STATE,
+    score,
+    settledScore: score,
+    character,
+    kind,
+    tokenKind: ' ()'.includes(character) ? state.tokenKind : kind,
+    previousWordNode: kind === 'space' ? state.node : NO_NODE,
+  };
+}
+
+export function appendCharacter(lexicon, state, character) {
+  const kind = getCharacterKind(character, state);
+  return kind === 'lower' || kind === 'upper'
+    ? appendLetter(lexicon, state, character, kind)
+    : appendSeparator(lexicon, state, character, kind);
+}
