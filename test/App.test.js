@@ -48,3 +48,43 @@ test('a failed write is reported', async () => {
 
   expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen();
 });
+
+test('the models load after the first screen has rendered', async () => {
+  const { services } = await renderApp();
+  const loadRecognizer = jest
+    .spyOn(services.recognizer, 'load')
+    .mockResolvedValue();
+  const loadAssistant = jest
+    .spyOn(services.assistant, 'load')
+    .mockResolvedValue();
+
+  await advanceTime(1000);
+
+  expect(loadRecognizer).toHaveBeenCalledTimes(1);
+  expect(loadAssistant).toHaveBeenCalledTimes(1);
+});
+
+test('the assistant releases its memory in the background', async () => {
+  const { services } = await renderApp();
+  const releaseMemory = jest.spyOn(services.assistant, 'releaseMemory');
+
+  await changeAppState('background');
+
+  expect(releaseMemory).toHaveBeenCalledTimes(1);
+});
+
+test('leaving a screen writes the pending changes at once', async () => {
+  const { services, stores } = await renderApp();
+  await pressButton('Settings');
+  chooseDiaryLook(stores);
+
+  await pressButton('Back');
+
+  expect(services.keyValueStore.values.get('settings')).toContain('diary');
+});
+
+test('launch requests no permission', async () => {
+  const { services } = await renderApp();
+
+  expect(services.permissions.requestPermission).not.toHaveBeenCalled();
+});

@@ -18,7 +18,7 @@ export function useAppLifecycle() {
     const timer = setTimeout(() => {
       // A failed load is repeated, and reported, by the first call that needs it.
       Promise.allSettled([
-        recognizer?.load(),
+        recognizer.load(),
         assistant.load(),
         pdf.deleteExports(),
       ]);
