@@ -13,7 +13,7 @@ const SEARCH_DURATION_S = 1.2;
 const TRACKING_PERIOD_S = 8;
 
 /** Focal length over the longer side of the pane: a narrow view, which the desk fills. */
-const FOCAL_LENGTH_RATIO = 1.25;
+const FOCAL_LENGTH_RATIO = 1.6;
 
 const DESK_SIZE = { width: 1600, height: 1600 };
 const DESK_LENGTH_METRES = 2.4;
@@ -22,8 +22,8 @@ const DESK_LENGTH_METRES = 2.4;
 function getScriptedPose(script, time, focalLength) {
   const hasSurface = script !== 'searching' && time > SEARCH_DURATION_S;
   return buildCameraPose({
-    tilt: 50 + 0.5 * Math.sin(time * 0.9),
-    heading: 0.8 * Math.sin(time * 0.6),
+    tilt: 50 + 0.3 * Math.sin(time * 0.9),
+    heading: 0.25 * Math.sin(time * 0.6),
     roll: 0.4 * Math.sin(time * 0.7),
     focalLength,
     surfaceY: hasSurface ? 0 : null,
@@ -49,7 +49,7 @@ function Desk({ pose, paneSize }) {
       },
   );
   return (
-    <PagePlane viewport={{ layout }} projection={projection}>
+    <PagePlane pageSize={DESK_SIZE} projection={projection}>
       <View style={styles.wood} />
     </PagePlane>
   );

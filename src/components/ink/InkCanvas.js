@@ -56,7 +56,11 @@ export function InkCanvas(props) {
           style={styles.surface}
         />
       </GestureDetector>
-      <PagePlane viewport={viewport} projection={tablePose?.projection}>
+      <PagePlane
+        pageSize={viewport.layout.pageSize}
+        sharedTransform={viewport.sharedTransform}
+        projection={tablePose?.projection}
+      >
         <View style={[StyleSheet.absoluteFill, styles.layers]}>
           {background}
           <StrokeLayer

@@ -15,12 +15,10 @@ function Layer({ style, ...viewProps }) {
 const AnimatedLayer = Animated.createAnimatedComponent(Layer);
 
 /**
- * Positions `children`, which are laid out in page units, in the pane: by the
- * viewport, or on the table when the shared value `projection` is given.
+ * Positions `children`, which are laid out in page units, in the pane: by a viewport's
+ * `sharedTransform`, or on the table when the shared value `projection` is given.
  */
-export function PagePlane({ viewport, projection, children }) {
-  const { layout, sharedTransform } = viewport;
-
+export function PagePlane({ pageSize, sharedTransform, projection, children }) {
   const planeStyle = useAnimatedStyle(() => {
     if (!projection) {
       return { opacity: 1, transform: [{ translateX: 0 }] };
@@ -31,8 +29,10 @@ export function PagePlane({ viewport, projection, children }) {
       : { opacity: 0, transform: [{ translateX: OUT_OF_VIEW_OFFSET }] };
   });
   const pageStyle = useAnimatedStyle(() => {
-    const { scale, x, y } =
-      projection?.get()?.transform ?? readTransform(sharedTransform);
+    const transform = projection
+      ? projection.get()?.transform
+      : readTransform(sharedTransform);
+    const { scale = 1, x = 0, y = 0 } = transform ?? {};
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
@@ -40,7 +40,7 @@ export function PagePlane({ viewport, projection, children }) {
     <AnimatedLayer style={[StyleSheet.absoluteFill, planeStyle]}>
       <AnimatedLayer
         testID="ink-page"
-        style={[styles.page, layout.pageSize, pageStyle]}
+        style={[styles.page, pageSize, pageStyle]}
       >
         {children}
       </AnimatedLayer>
