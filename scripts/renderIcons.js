@@ -1,12 +1,13 @@
 // Usage: npm run script -- scripts/renderIcons.js
-// Renders src/assets/icon/quill.svg into the app icons and launch logos of both native projects.
+// Renders src/assets/icon/quill.svg into the icons and launch logos of both native projects,
+// and the icon of the About screen.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { DOMParser } from '@xmldom/xmldom';
 import { PNG } from 'pngjs';
 
-const SOURCE_PATH = 'src/assets/icon/quill.svg';
+const SOURCE_DIRECTORY = 'src/assets/icon';
 const IOS_DIRECTORY = 'ios/Quillback/Images.xcassets';
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 
@@ -15,6 +16,8 @@ const SOURCE_SIZE = 1024;
 const ANDROID_MARGIN = 296;
 /** In pt; LaunchScreen.storyboard declares the same size. */
 const IOS_LAUNCH_LOGO_SIZE = 192;
+/** In pixels: 72 pt at 3x. */
+const ABOUT_ICON_SIZE = 216;
 const PNG_COLOR_TYPE_RGB = 2;
 
 /** Fills by path id. `base` applies to every other path. */
@@ -27,7 +30,7 @@ const PALETTES = {
 
 function readSourceIcon() {
   const svg = new DOMParser().parseFromString(
-    readFileSync(SOURCE_PATH, 'utf8'),
+    readFileSync(`${SOURCE_DIRECTORY}/quill.svg`, 'utf8'),
     'image/svg+xml',
   );
   return {
@@ -61,10 +64,14 @@ function renderImage(shapes, pixelWidth, backgroundMarkup = '') {
 }
 
 /** App Store Connect rejects an icon that has an alpha channel. */
-function renderOpaqueIcon(shapes, [topColor, bottomColor]) {
+function renderOpaqueIcon(
+  shapes,
+  [topColor, bottomColor],
+  pixelWidth = SOURCE_SIZE,
+) {
   const { width, height, pixels } = renderImage(
     shapes,
-    SOURCE_SIZE,
+    pixelWidth,
     `<linearGradient id="background" x2="0" y2="1">
       <stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/>
     </linearGradient>
@@ -156,3 +163,6 @@ function writeFiles(outputDirectory, files) {
 const icon = readSourceIcon();
 writeFiles(IOS_DIRECTORY, renderIosFiles(icon));
 writeFiles(ANDROID_DIRECTORY, renderAndroidFiles(icon));
+writeFiles(SOURCE_DIRECTORY, {
+  'appIcon.png': renderOpaqueIcon(icon.shapes, icon.gradient, ABOUT_ICON_SIZE),
+});
