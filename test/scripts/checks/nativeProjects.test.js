@@ -80,6 +80,15 @@ const INTERFACE_FAULTS = {
     '(DictationModule',
     '(Dictation',
   ),
+  'SurfaceCameraViewManagerBridge.m does not export prop onPose': replaceText(
+    'SurfaceCameraViewManagerBridge.m',
+    /.*onPose.*/,
+  ),
+  'no Swift file declares @objc var onPose': replaceText(
+    'SurfaceCameraView.swift',
+    '@objc var onPose',
+    'var onPose',
+  ),
 };
 
 const REGISTRATION_FAULTS = {
