@@ -16,6 +16,10 @@ export function useDocumentsStore(selector) {
   return useStore(useStores().documents, selector);
 }
 
+export function useModelFileStore(selector) {
+  return useStore(useStores().modelFile, selector);
+}
+
 export function useNotesStore(selector) {
   return useStore(useStores().notes, selector);
 }

@@ -47,8 +47,7 @@ async function generateText(messages, { maxTokens, signal, onOutput }) {
     return await new Promise((resolve, reject) => {
       let output = '';
       subscribeToEvent('onStreamUpdate', ({ content }) => {
-        // The first snapshot of a stream can be the word "null".
-        output = content === 'null' ? '' : content;
+        output = content;
         onOutput(output);
       });
       subscribeToEvent('onStreamComplete', () =>

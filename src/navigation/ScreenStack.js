@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStores } from '../context/StoresContext';
+import { AssistantScreen } from '../screens/Assistant/AssistantScreen';
 import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
@@ -28,6 +29,7 @@ export function ScreenStack() {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Assistant" component={AssistantScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import { createDatabase } from '../services/storage/database';
 import { checkFormatVersion } from '../services/storage/formatVersion';
 import { createDocumentsStore } from './documentsStore';
 import { createInkStore } from './inkStore';
+import { createModelFileStore } from './modelFileStore';
 import { createNotebooksStore } from './notebooksStore';
 import { createNotesStore } from './notesStore';
 import { createQuestionsStore } from './questions/questionsStore';
@@ -27,6 +28,7 @@ export function createStores(services) {
   stores.ink = createInkStore(database, stores);
   stores.notebooks = createNotebooksStore(database, stores);
   stores.documents = createDocumentsStore(database, stores, services);
+  stores.modelFile = createModelFileStore(database, stores, services);
   stores.questions = createQuestionsStore(stores, services);
 
   /** Reads what launch needs. Ink, notebooks and notes are read when first shown. */
@@ -36,6 +38,7 @@ export function createStores(services) {
     await Promise.all([
       stores.settings.getState().loadSettings(),
       stores.documents.getState().loadDocuments(),
+      stores.modelFile.getState().recoverModelFiles(),
     ]);
     const documentIds = stores.documents
       .getState()

@@ -35,7 +35,7 @@ const TEMPLATES = {
     '{|what is |what is the }{gregorian|julian|lunar|roman|chinese} calendar',
     '{|what is }{acid rain|solar wind|absolute temperature|room temperature|a warm front|a weather balloon|the common cold|free trade|a class action|the marshall plan|social class}',
     '{what day is it|what is the date|what time is it}{| today| now}',
-    '{hello|hi|good morning|good afternoon|good evening|good night|thank you|thanks|how are you|how are you today|what can you do|help|todays date}',
+    '{hello|hi|good morning|good afternoon|good evening|good night|thank you|thanks|how are you|how are you today|what can you do|help|todays date|where am i|who am i}',
     '{summarize|explain|main idea of|what is on} {this|the} page',
     '{20|100|32} {c to f|f to c|celsius in fahrenheit|degrees fahrenheit to celsius}',
     'how many {days|hours|weeks|minutes} in a {day|week|month|year}',

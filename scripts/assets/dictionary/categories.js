@@ -34,7 +34,16 @@ const NATURE_FILES = [
 ];
 
 export function isProperName(synset) {
-  return getTargets(synset, 'class').length > 0;
+  // WordNet leaves a few people, whom their dates give away, without a class.
+  return (
+    getTargets(synset, 'class').length > 0 ||
+    (synset.lexicalFile === LEXICAL_FILES.person && /\d\)$/.test(synset.gloss))
+  );
+}
+
+/** Other names for kinds of people are too often insults to be offered unasked. */
+export function isKindOfPerson(synset) {
+  return synset.lexicalFile === LEXICAL_FILES.person && !isProperName(synset);
 }
 
 /** Returns true when a class of the proper name `synset` matches `classPattern`. */

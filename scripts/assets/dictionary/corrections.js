@@ -20,6 +20,11 @@ export const GLOSS_CORRECTIONS = new Map(
       'a landlocked republic in southeastern Europe; formerly part of Yugoslavia',
     n08835087:
       'a republic in southeastern Europe on the Adriatic Sea; independent since 2006',
+    // Belgrade
+    n08835270: 'the capital and largest city of Serbia; situated on the Danube',
+    // Down syndrome
+    n14183105:
+      'a genetic condition caused by an extra copy of chromosome 21; affects growth, facial features and learning',
     // Sahara
     n09195180:
       "the world's largest hot desert (3,500,000 square miles), in northern Africa",

@@ -2,9 +2,7 @@
 import { countries, languages } from 'countries-list';
 import { getFactKey } from '../../../src/services/assistant/reference/dictionaryFormat';
 import { formatList } from '../../../src/services/assistant/text/words';
-
-const NAME_WITH_ARTICLE_PATTERN =
-  /^United |Republic|Islands$|^(?:Netherlands|Philippines|Bahamas|Maldives|Gambia|Isle of Man)$/;
+import { addArticle } from './regionFacts';
 
 /** Model-written sentences for the cases that one name would misstate or omit. */
 const CAPITAL_SENTENCES = {
@@ -34,9 +32,7 @@ const IGNORED_LANGUAGE_CODES = ['pa', 'nb', 'nn'];
 const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
 
 function describeCountry(country) {
-  const name = NAME_WITH_ARTICLE_PATTERN.test(country.name)
-    ? `the ${country.name}`
-    : country.name;
+  const name = addArticle(country.name);
   const languageNames = country.languages
     .filter(code => !IGNORED_LANGUAGE_CODES.includes(code))
     .map(code => languages[code].name);
@@ -47,7 +43,7 @@ function describeCountry(country) {
     currency: `The currency of ${name} is the ${currencyNames.of(country.currency[0])}.`,
     language:
       languageNames.length === 1
-        ? `The main language of public life in ${name} is ${languageNames[0]}.`
+        ? `The main language of government in ${name} is ${languageNames[0]}.`
         : `The languages of ${name} include ${formatList(languageNames)}.`,
   };
 }

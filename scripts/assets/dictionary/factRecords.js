@@ -2,24 +2,17 @@
 // the sentence that states one fact about it, or undefined.
 import { getFactKey } from '../../../src/services/assistant/reference/dictionaryFormat';
 import { formatList } from '../../../src/services/assistant/text/words';
-import { getCategory, isInstanceOf, isProperName } from './categories';
+import { getCategory, isProperName } from './categories';
 import { findExpansion, getLabel } from './labels';
 import { isOffensive } from './offensiveEntries';
 import { getNames, getPointers, getTargets } from './readSynsets';
+import {
+  describeCapital,
+  describeNickname,
+  describeRegion,
+} from './regionFacts';
 
 const MAX_SYNONYM_COUNT = 5;
-
-function describeCapital(senses) {
-  const region = senses.find(({ synset }) =>
-    isInstanceOf(synset, /^(?:American|Australian) state$|^Canadian province$/),
-  );
-  const capitals = (region ? getTargets(region.synset, 'part') : []).filter(
-    part => isInstanceOf(part, /^(?:state|provincial) capital$/),
-  );
-  return capitals.length === 1
-    ? `The capital of ${getNames(region.synset)[0]} is ${getNames(capitals[0])[0]}.`
-    : undefined;
-}
 
 function describeElement(senses) {
   for (const { synset } of senses) {
@@ -27,7 +20,7 @@ function describeElement(senses) {
     const atomicNumber = names.find(name => /^atomic number \d/.test(name));
     const symbol = names.find(name => /^[A-Z][a-z]?$/.test(name));
     if (atomicNumber && symbol) {
-      return `The element ${names[0]} has the symbol ${symbol} and the ${atomicNumber}.`;
+      return `The element ${names[0]} (${symbol}) has ${atomicNumber}.`;
     }
   }
   return undefined;
@@ -43,7 +36,7 @@ function describeBirth(senses) {
   return describeLifeEvent(
     senses,
     'was born',
-    /\((?:born (?:in )?|(?=\d{4}-))(\d{4})(?:-(?:\d{4})?)?\)$/,
+    /\((?:born (?:in )?|(?=\d{4}-))(\d{4})(?:-\d{4})?\)$/,
   );
 }
 
@@ -52,14 +45,13 @@ function describeDeath(senses) {
 }
 
 function describeAbbreviation(senses) {
-  const sense = senses.find(({ synset, name }) => findExpansion(synset, name));
-  const expansions = senses
-    .map(({ synset, name }) => findExpansion(synset, name))
-    .filter(Boolean);
-  return (
-    sense &&
-    `${sense.name} stands for ${formatList([...new Set(expansions)], 'or')}.`
+  const expansions = senses.map(({ synset, name }) =>
+    findExpansion(synset, name),
   );
+  const names = [...new Set(expansions.filter(Boolean))].slice(0, 2);
+  return names.length > 0
+    ? `${senses[0].name.toUpperCase()} stands for ${formatList(names, 'or')}.`
+    : undefined;
 }
 
 function describeOpposite(senses) {
@@ -74,8 +66,8 @@ function describeOpposite(senses) {
     : undefined;
 }
 
-function describeSynonyms([{ synset, name }]) {
-  if (isProperName(synset) || name.includes(' ')) {
+function describeSynonyms([{ synset, name }], frequency) {
+  if (isProperName(synset) || frequency === 0) {
     return undefined;
   }
   const synonyms = [synset, ...getTargets(synset, 'similar')]
@@ -95,16 +87,24 @@ const DESCRIBERS = Object.entries({
   abbreviation: describeAbbreviation,
   birth: describeBirth,
   capital: describeCapital,
+  continent: senses => describeRegion(senses, 'continent'),
+  country: senses => describeRegion(senses, 'country'),
   death: describeDeath,
   element: describeElement,
+  nickname: describeNickname,
   opposite: describeOpposite,
+  province: senses => describeRegion(senses, 'province'),
+  state: senses => describeRegion(senses, 'state'),
   synonym: describeSynonyms,
 });
 
 /** Returns [key, sentence] for each fact that WordNet states about a headword. */
 export function createFactRecords(headwords) {
-  return headwords.flatMap(({ headword, senses }) =>
-    DESCRIBERS.map(([relation, describe]) => [relation, describe(senses)])
+  return headwords.flatMap(({ headword, frequency, senses }) =>
+    DESCRIBERS.map(([relation, describe]) => [
+      relation,
+      describe(senses, frequency),
+    ])
       .filter(([, sentence]) => sentence)
       .map(([relation, sentence]) => [
         getFactKey(relation, headword),

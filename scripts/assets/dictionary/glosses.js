@@ -1,5 +1,5 @@
 import { applyReplacements } from '../../../src/services/assistant/text/words';
-import { getCategory, isProperName, LEXICAL_FILES } from './categories';
+import { getCategory, isProperName } from './categories';
 import { GLOSS_CORRECTIONS } from './corrections';
 import { getNames, getTargets } from './readSynsets';
 
@@ -7,7 +7,9 @@ const REPLACEMENTS = [
   // Usage examples.
   [/[;:,]\s*(?:e\.g\.,? ?)?".*$/, ''],
   // Long lists in parentheses, which bury the definition.
-  [/ \([^()]{90,}\)/g, ''],
+  [/ \([^()]{70,}\)/g, ''],
+  // An open range would claim that the person is still alive.
+  [/\((\d{4})-\s*\)/, '(born in $1)'],
   [/`/g, "'"],
   [/ ?-- ?/g, ', '],
   [/[\s;:,]+$/, ''],
@@ -17,17 +19,24 @@ const REPLACEMENTS = [
 const VOLATILE_CLAUSE_PATTERN =
   /most populous|poorest|richest|currently|terrorist|(?:tallest|highest) (?:building|skyscraper)/;
 
+/** Returns true for a named thing, such as a country, that no longer exists. */
+export function isFormer(synset) {
+  const gloss = GLOSS_CORRECTIONS.get(synset.id) ?? synset.gloss;
+  return isProperName(synset) && /^(?:an? |the )?former/.test(gloss);
+}
+
 /** Returns a clause that locates a place whose `gloss` names none of its regions. */
 function getRegionClauses(synset, gloss) {
   const regions = getTargets(synset, 'whole').filter(
-    region =>
-      region.lexicalFile === LEXICAL_FILES.location && isProperName(region),
+    region => getCategory(region) === 'place' && !isFormer(region),
   );
-  const isMissingRegion =
-    getCategory(synset) === 'place' &&
-    regions.length === 1 &&
-    !getNames(regions[0]).some(name => gloss.includes(name));
-  return isMissingRegion ? [`location: ${getNames(regions[0])[0]}`] : [];
+  const isLocated = regions
+    .flatMap(getNames)
+    .some(name => gloss.includes(name));
+  if (getCategory(synset) !== 'place' || regions.length === 0 || isLocated) {
+    return [];
+  }
+  return [`location: ${regions.map(region => getNames(region)[0]).join(', ')}`];
 }
 
 /** Returns the definition of `synset`, without examples or outdated clauses. */

@@ -24,12 +24,15 @@ export function findExpansion(synset, name) {
   if (!/^[A-Z]{2,}$/.test(name)) {
     return undefined;
   }
-  const lettersInOrder = new RegExp(`^${[...name].join('.*')}`, 'i');
-  return getNames(synset).find(
+  const initialsPattern = new RegExp(`^${[...name].join('.*\\b')}`, 'i');
+  const lettersPattern = new RegExp(`^${[...name].join('.*')}`, 'i');
+  const longNames = getNames(synset).filter(
     otherName =>
-      /[a-z]{3}/.test(otherName) &&
-      !otherName.toUpperCase().startsWith(name) &&
-      lettersInOrder.test(otherName),
+      /[a-z]{3}/.test(otherName) && !otherName.toUpperCase().startsWith(name),
+  );
+  return (
+    longNames.find(longName => initialsPattern.test(longName)) ??
+    longNames.find(longName => lettersPattern.test(longName))
   );
 }
 

@@ -8,7 +8,8 @@ const OFFENSIVE_GLOSS_PATTERN =
 
 /** Slurs and obscenities that WordNet leaves unlabelled in some sense. */
 const UNLABELLED_WORDS = createWordSet(`
-  blackamoor blowjob chinaman cretin fucking golliwog gook jewess mongolism
+  blackamoor blowjob chinaman cretin fucking golliwog gook homo jewess
+  mongolianism mongolism
   mongoloid mulatto negress negro negroid octoroon quadroon retard retarded slut
   sluttish wank wanker whore
 `);

@@ -5,7 +5,7 @@ import {
   getPhraseKey,
   packSense,
 } from '../../../src/services/assistant/reference/dictionaryFormat';
-import { getCategory, isProperName } from './categories';
+import { getCategory, isKindOfPerson } from './categories';
 import { getDefinition } from './glosses';
 import { getLabel } from './labels';
 import { isOffensive } from './offensiveEntries';
@@ -16,26 +16,37 @@ const RANK =
 const ACHIEVEMENT =
   'invent(?:ed|or of)|discover(?:ed|er of|y of)|found(?:ed|er of)|wrote|author of|painted|composed|created|designed|developed|formulated|built|assassin(?:ated| of)|killed';
 const PHRASE_END =
-  '(?=$|[,:]| (?:and|who|whose|which|that|with|but|from \\d|in \\d{4})\\b)';
+  '(?=$|[,:]| (?:and|or|who|whose|which|that|with|but|from \\d|in \\d{4})\\b)';
 
-const PHRASE_PATTERNS = [
-  new RegExp(`(?<=^|\\b(?:the|and|world's) )(?:${RANK}) .+?${PHRASE_END}`, 'g'),
-  new RegExp(
-    `\\b(?:${ACHIEVEMENT}) (?!by|in\\b|about|for|on\\b).+?${PHRASE_END}`,
-    'g',
-  ),
-];
+const RANK_PATTERN = new RegExp(
+  `(?<=^|\\b(?:the|and|became|world's) )(?:${RANK}) .+?${PHRASE_END}`,
+  'g',
+);
+const ACHIEVEMENT_PATTERN = new RegExp(
+  `\\b(?:${ACHIEVEMENT}) (?!(?:by|in|about|for|on)\\b).+?${PHRASE_END}`,
+  'g',
+);
 const DEITY_PATTERN = new RegExp(`\\bgod(?:dess)? of .+?${PHRASE_END}`, 'g');
 const MYTHOLOGY_PATTERN = /\b(?:Greek|Roman|Norse|Egyptian|Hindu|Celtic)\b/;
 
+/** A definition that people ask in reverse: "what is the fear of spiders called". */
+const REVERSIBLE_PATTERN =
+  /^(?:an? |the )?(?:young|female|male|(?:\w+ )?(?:fear|study) of|branch of \w+ that studies) .+/g;
+
 /** Marks a clause that does not claim its phrase outright. */
 const HEDGE_PATTERN =
-  /\b(?:one of|among|some of|once|former|formerly|until|second|third|not|probably|perhaps|said|site of|contains|containing|includes|including|home of|has|having)\b/;
+  /\b(?:one of|among|some of|once|former|formerly|until|second|third|not|probably|perhaps|said|site of|contains|containing|includes|including|home of|has|counterpart|identified)\b/;
+
+const PATTERNS_BY_CATEGORY = {
+  person: [RANK_PATTERN, ACHIEVEMENT_PATTERN],
+  place: [RANK_PATTERN],
+  nature: [RANK_PATTERN, REVERSIBLE_PATTERN],
+  noun: [REVERSIBLE_PATTERN],
+};
 
 function extractPhrases(definition, category) {
-  const mythology = definition.match(MYTHOLOGY_PATTERN)?.[0];
-  const patterns =
-    category === 'person' ? PHRASE_PATTERNS : PHRASE_PATTERNS.slice(0, 1);
+  const mythology = definition.split('; ')[0].match(MYTHOLOGY_PATTERN)?.[0];
+  const patterns = PATTERNS_BY_CATEGORY[category];
   return definition
     .replace(/ ?\([^)]*\)/g, '')
     .split('; ')
@@ -55,7 +66,8 @@ export function createPhraseRecords(synsets) {
   for (const synset of synsets) {
     const category = getCategory(synset);
     if (
-      (isProperName(synset) || category === 'nature') &&
+      category in PATTERNS_BY_CATEGORY &&
+      !isKindOfPerson(synset) &&
       !isOffensive(synset, 0)
     ) {
       const gloss = getDefinition(synset);

@@ -2,11 +2,14 @@ import Box from 'lucide-react-native/icons/box';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 import Vibrate from 'lucide-react-native/icons/vibrate';
+import { Badge } from '../../components/common/Badge';
 import { ListRow } from '../../components/common/ListRow';
 import { Section } from '../../components/common/Section';
 import { Switch } from '../../components/common/Switch';
 import { QUESTION_DELAYS_MS } from '../../constants/timing';
 import { useSettingsStore } from '../../context/StoresContext';
+import { useAssistantStatus } from '../../hooks/useAssistantStatus';
+import { useTableModeSwitch } from '../../hooks/useTableModeSwitch';
 import { PickerRow } from './PickerRow';
 
 const DELAY_OPTIONS = QUESTION_DELAYS_MS.map(delayMs => ({
@@ -16,7 +19,11 @@ const DELAY_OPTIONS = QUESTION_DELAYS_MS.map(delayMs => ({
 
 export function WritingSection({ onOpenAssistant }) {
   const questionDelayMs = useSettingsStore(state => state.questionDelayMs);
+  const haptics = useSettingsStore(state => state.haptics);
+  const tableMode = useSettingsStore(state => state.tableMode);
   const updateSettings = useSettingsStore(state => state.updateSettings);
+  const { badge } = useAssistantStatus();
+  const switchTableMode = useTableModeSwitch();
 
   return (
     <Section title="Writing">
@@ -26,7 +33,9 @@ export function WritingSection({ onOpenAssistant }) {
         subtitle="Answers stay on this device"
         hasChevron
         onPress={onOpenAssistant}
-      />
+      >
+        <Badge {...badge} />
+      </ListRow>
       <PickerRow
         icon={Timer}
         title="Question delay"
@@ -36,33 +45,30 @@ export function WritingSection({ onOpenAssistant }) {
         value={questionDelayMs}
         onValueChange={value => updateSettings({ questionDelayMs: value })}
       />
-      <SwitchRow
-        settingName="haptics"
+      <ListRow
         icon={Vibrate}
         title="Haptics"
         subtitle="A light tap when the stylus lands"
-      />
-      <SwitchRow
-        settingName="tableMode"
+        hasDivider
+      >
+        <Switch
+          label="Haptics"
+          value={haptics}
+          onValueChange={value => updateSettings({ haptics: value })}
+        />
+      </ListRow>
+      <ListRow
         icon={Box}
         title="Table mode"
         subtitle="Lay the page on a real surface"
-      />
+        hasDivider
+      >
+        <Switch
+          label="Table mode"
+          value={tableMode}
+          onValueChange={switchTableMode}
+        />
+      </ListRow>
     </Section>
-  );
-}
-
-function SwitchRow({ settingName, icon, title, subtitle }) {
-  const isOn = useSettingsStore(state => state[settingName]);
-  const updateSettings = useSettingsStore(state => state.updateSettings);
-
-  return (
-    <ListRow icon={icon} title={title} subtitle={subtitle} hasDivider>
-      <Switch
-        label={title}
-        value={isOn}
-        onValueChange={value => updateSettings({ [settingName]: value })}
-      />
-    </ListRow>
   );
 }

@@ -13,7 +13,7 @@ export function getDocumentPath(fileSystem, { fileUri }) {
   return `${fileSystem.documentsDirectory}/${fileUri}`;
 }
 
-async function assertFreeSpace(fileSystem, byteLength) {
+export async function assertFreeSpace(fileSystem, byteLength) {
   const freeByteLength = await fileSystem.getFreeSpace();
   if (freeByteLength < byteLength + RESERVED_BYTE_LENGTH) {
     throw new ServiceError(

@@ -7,6 +7,9 @@ import {
 } from './formatResult';
 import { findUnitPair } from './units';
 
+/** More digits than any measurement has. */
+const MAX_RESULT_DIGITS = 7;
+
 const REWRITES = [
   [
     /^(?:what is|how much is|how do (?:i|you) convert|convert|change|give me) /,
@@ -68,5 +71,5 @@ export function answerConversion(question) {
   const sourceText = denominator
     ? `${numerator}/${denominator}${formatUnit(sourceUnit, 1)}`
     : formatNumber(amount) + formatUnit(sourceUnit, amount);
-  return `${sourceText} ${formatResult(result)}${formatUnit(targetUnit, result)}`;
+  return `${sourceText} ${formatResult(result, MAX_RESULT_DIGITS)}${formatUnit(targetUnit, result)}`;
 }

@@ -11,7 +11,7 @@ function roundToDigits(value, digitCount) {
   return Number(value.toPrecision(digitCount));
 }
 
-function isExact(value) {
+function isExact(value, maxDigitCount) {
   if (Number.isInteger(value)) {
     return (
       Number.isSafeInteger(value) ||
@@ -19,7 +19,7 @@ function isExact(value) {
     );
   }
   return (
-    roundToDigits(value, MAX_EXACT_DIGITS) ===
+    roundToDigits(value, maxDigitCount) ===
     roundToDigits(value, RELIABLE_DIGITS)
   );
 }
@@ -40,14 +40,18 @@ export function removeRoundingError(value) {
 
 /** Groups the digits of numbers from 10,000 up, and spells out exponents. */
 export function formatNumber(value) {
-  return String(value)
+  const text =
+    Math.abs(value) > Number.MAX_SAFE_INTEGER
+      ? value.toExponential()
+      : String(value);
+  return text
     .replace(/^-?\d{5,}/, digits => digits.replace(/\B(?=(?:\d{3})+$)/g, ','))
     .replace(/e\+?/, ' × 10^');
 }
 
 /** Returns "= 96" for an exact `value`, and "is about 3.33333" for a rounded one. */
-export function formatResult(value) {
-  return isExact(value)
+export function formatResult(value, maxDigitCount = MAX_EXACT_DIGITS) {
+  return isExact(value, maxDigitCount)
     ? `= ${formatNumber(removeRoundingError(value))}`
     : `is about ${formatNumber(roundInexactValue(value))}`;
 }

@@ -31,7 +31,16 @@ const REWRITES = [
   [/^(?:add up|add|sum of) (.+)/, joinAddends],
   [/^(?:average|mean) of (.+)/, writeAverage],
   [/\bplus\b/g, '+'],
-  [/[×·]|\b(?:times|multiplied by)\b|(?<![a-z])x(?![a-z])/g, '*'],
+  [/[×·]|\b(?:times|multiplied by)\b/g, '*'],
+  // In "2x - 3", x is a variable.
+  [/ x |(?<![a-z])x(?![a-z]| ?[+-])/g, '*'],
+  // In "1/2 divided by 1/4", the slashes write fractions, which bind first.
+  [/(\d+\/\d+) of /g, '($1) * '],
+  [/(÷|divided by|over|\/ ) ?(\d+\/\d+)/g, '$1 ($2)'],
+  [
+    /(\d+\/\d+)(?= squared| cubed| to )|(?<=root of |power of )(\d+\/\d+)/g,
+    '($1$2)',
+  ],
   [/÷|\b(?:divided by|over)\b/g, '/'],
   [/\*\*|\b(?:raised )?to power(?: of)?\b/g, '^'],
   [/\bto (\d+)(?:st|nd|rd|th)(?: power)?\b/g, '^ $1'],

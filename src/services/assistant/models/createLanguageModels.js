@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../../errors';
+import { getDocumentPath } from '../../storage/documentFiles';
 import { createModelFileCache } from './createModelFileCache';
 import { generateAnswer } from './generateAnswer';
-import { getModelPath } from './modelFiles';
 
 /** Runs the user's model file and the system model, one operation at a time. */
 export function createLanguageModels({
@@ -34,7 +34,7 @@ export function createLanguageModels({
       modelFile &&
         createQueuedModel('modelFile', (messages, options) =>
           modelFileCache.generateText(
-            getModelPath(fileSystem, modelFile),
+            getDocumentPath(fileSystem, modelFile),
             messages,
             options,
           ),

@@ -1,11 +1,12 @@
 import {
   findEntry,
   formatSense,
+  isAbbreviation,
   NAME_CATEGORIES,
   NOUN_CATEGORIES,
   rankSenses,
 } from '../reference/senses';
-import { fitText } from '../text/fitText';
+import { appendFittingTexts } from '../text/fitText';
 import { extractTerms, isStopWord } from '../text/terms';
 
 /** Bounds the dictionary reads for a long passage. The longest candidates are kept. */
@@ -53,7 +54,7 @@ function isWrittenAsName(candidate, pageText) {
 /** A surname, a product name or an abbreviation is seldom the dictionary's one. */
 function canBeMeant(sense, candidate, pageText) {
   const isName =
-    NAME_CATEGORIES.includes(sense.category) || /^[A-Z]{2}/.test(sense.label);
+    NAME_CATEGORIES.includes(sense.category) || isAbbreviation(sense);
   if (candidate.includes(' ')) {
     return (
       NOUN_CATEGORIES.includes(sense.category) ||
@@ -127,9 +128,9 @@ export async function explainPassage(
   if (!firstLine) {
     return null;
   }
-  return otherLines.reduce(
-    (text, line) =>
-      text.length + line.length < maxLength ? `${text}\n${line}` : text,
-    fitText(firstLine, maxLength),
+  return appendFittingTexts(
+    firstLine,
+    otherLines.map(line => `\n${line}`),
+    maxLength,
   );
 }

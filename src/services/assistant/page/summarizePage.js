@@ -11,8 +11,18 @@ const SENTENCE_END_PATTERN = /[.!?。！？]["”')\]]?$/;
 /** With this many whole sentences, a page's headings and fragments are left out. */
 const MIN_PROSE_SENTENCE_COUNT = 5;
 
+/** "(Smith et al., 2018)" and "[4, 7]", which are noise away from their bibliography. */
+const CITATION_PATTERN =
+  / ?\((?:[^()]*(?:et al\.,?|[a-z],) (?:19|20)\d\d[a-z]?;? ?)\)| \[[1-9]\d*(?:[,–-] ?\d+)*\]/g;
+
+/** Marks a sentence in which the author states the point. Its terms count twice. */
+const THESIS_PATTERN =
+  /\b(?:this (?:paper|chapter|section|article|report|study|work)|in (?:summary|conclusion|short)|we (?:propose|show|present|introduce|find|found|conclude|demonstrate))/i;
+
 function createCandidates(pageText) {
-  const sentences = [...new Set(splitSentences(pageText))]
+  const sentences = [
+    ...new Set(splitSentences(pageText.replace(CITATION_PATTERN, ''))),
+  ]
     .map(text => ({
       text,
       terms: extractDistinctTerms(text).filter(term => /^\D.{2}/.test(term)),
@@ -52,7 +62,12 @@ function findBestAddition(candidates, selection, pageCounts) {
 /** Returns the sentences that together resemble the page most, in page order. */
 export function summarizePage(pageText, maxLength) {
   const sentences = createCandidates(pageText);
-  const pageCounts = countOccurrences(sentences.flatMap(({ terms }) => terms));
+  const thesisSentences = sentences.filter(({ text }) =>
+    THESIS_PATTERN.test(text),
+  );
+  const pageCounts = countOccurrences(
+    [...sentences, ...thesisSentences].flatMap(({ terms }) => terms),
+  );
   const selection = [];
   let remainingLength = maxLength;
   let candidates = sentences.filter(({ text }) => text.length <= maxLength);

@@ -1,17 +1,18 @@
-import { fitText } from '../text/fitText';
+import { appendFittingTexts, fitText } from '../text/fitText';
 import { parseDefinitionQuestion } from './parseDefinitionQuestion';
 import {
   filterSenses,
   findBaseEntry,
   findEntry,
   formatSense,
+  isAbbreviation,
   NAME_CATEGORIES,
   NOUN_CATEGORIES,
   rankSenses,
 } from './senses';
 
 /** A second sense is given when its weight is this fraction of the first's or more. */
-const MIN_SECOND_SENSE_RATIO = 0.3;
+const MIN_SECOND_SENSE_RATIO = 0.2;
 
 /** Occurrences in about 100 million words, above which everyone knows a word. */
 const COMMON_WORD_FREQUENCY = 1000;
@@ -30,16 +31,17 @@ function asksForParticular({ type, subject, isDefinite }, entry) {
   return type === 'person' || (type !== 'word' && isCommonNoun);
 }
 
-function selectSenses(type, senses) {
-  if (type === 'word') {
-    return senses;
-  }
-  if (type === 'thing') {
+function selectSenses({ type, isNoun, isPlural }, senses) {
+  if (type === 'word' || type === 'thing') {
     const nouns = filterSenses(senses, [
       ...NOUN_CATEGORIES,
       ...NAME_CATEGORIES,
     ]);
-    return nouns.length > 0 && senses[0].category === 'verb' ? nouns : senses;
+    const prefersNouns =
+      isNoun ||
+      isPlural ||
+      (type === 'thing' && senses[0].category !== 'adjective');
+    return prefersNouns && nouns.length > 0 ? nouns : senses;
   }
   const namedSenses = filterSenses(senses, [type]);
   return type === 'event'
@@ -58,7 +60,7 @@ async function findSenses(dictionary, question, pageTerms) {
   if (!entry || asksForParticular(query, entry)) {
     return [];
   }
-  return rankSenses(selectSenses(query.type, entry.senses), pageTerms);
+  return rankSenses(selectSenses(query, entry.senses), pageTerms);
 }
 
 /** Answers "what is osmosis" or "who was Napoleon" with one or two senses, or returns null. */
@@ -71,15 +73,15 @@ export async function answerDefinition(
   if (!first) {
     return null;
   }
-  if (second?.weight >= MIN_SECOND_SENSE_RATIO * first.weight) {
-    const text = `${formatSense(first)}\n${formatSense(
-      second.label === first.label ? { ...second, label: 'also' } : second,
-    )}`;
-    if (text.length <= maxLength) {
-      return text;
-    }
+  const additions = first.remarks ? [` ${first.remarks}`] : [];
+  if (
+    second?.weight >= MIN_SECOND_SENSE_RATIO * first.weight &&
+    !isAbbreviation(first)
+  ) {
+    const label = second.label === first.label ? 'or' : second.label;
+    additions.push(`\n${formatSense({ ...second, label })}`);
   }
-  return formatSense(first);
+  return appendFittingTexts(formatSense(first), additions, maxLength);
 }
 
 /** Answers "difference between weather and climate" with both entries, or returns null. */

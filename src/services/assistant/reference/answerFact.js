@@ -1,7 +1,7 @@
 import { formatSense } from './senses';
 
 const OPENING_PATTERN =
-  /^(?:(?:what|which) (?:is|are) |name |give me )?(?:the |an? )?(?:name of the )?/;
+  /^(?:(?:what|which) (?:is|are) |name |give me )?(?:the |an? )?(?:name of (?:the )?)?/;
 
 /** The relation that each form of question asks for. The pattern captures the subject. */
 const FACT_FORMS = [
@@ -9,7 +9,7 @@ const FACT_FORMS = [
   ['capital', /^(.+?)(?:'s)? (?:state )?capit[ao]l(?: city)?$/],
   [
     'currency',
-    /^(?:official )?(?:currency|money|monetary unit) (?:of|in|used in) (.+?)(?: called)?$/,
+    /^(?:official )?(?:currency|money|monetary unit) (?:of|in|used in|called in) (.+?)(?: called)?$/,
   ],
   ['currency', /^(.+?)(?:'s)? (?:currency|money)(?: called)?$/],
   [
@@ -31,12 +31,23 @@ const FACT_FORMS = [
     /^(?:atomic number|(?:chemical |atomic )?symbol) (?:of|for) (.+)$/,
   ],
   ['element', /^(?:what|which) element (?:is|has the symbol|has) (.+)$/],
+  ...['continent', 'country', 'state', 'province'].map(region => [
+    region,
+    new RegExp(
+      `^(?:(?:in|on) )?(?:what|which) ${region} is (.+?)(?: located)?(?: in| on)?$`,
+    ),
+  ]),
   ['birth', /^(?:when|(?:in )?what year) was (.+) born$/],
   ['death', /^(?:when|(?:in )?what year) did (.+) die$/],
   [
     'abbreviation',
-    /^what (?:does|do) (?:the (?:abbreviation|acronym|letters) )?(.+) stands? for$/,
+    /^what (?:does|do) (?:the (?:abbreviation|acronym|initials|letters) )?(.+) stands? for$/,
   ],
+  [
+    'abbreviation',
+    /^(?:what )?(\S+) (?:stands? for|is (?:short|(?:the|an) (?:abbreviation|acronym)) for)(?: what)?$/,
+  ],
+  ['nickname', /^(?:state )?nickname (?:of|for) (?:the state of )?(.+)$/],
   ['opposite', /^(?:opposite|antonyms?) (?:of|for) (.+)$/],
   ['synonym', /^(?:synonyms?|another word|other words) (?:of|for) (.+)$/],
 ];

@@ -1,3 +1,4 @@
+import { answerAttribute } from './answerAttribute';
 import { answerDefinition, answerDifference } from './answerDefinition';
 import { answerDescription, answerFact } from './answerFact';
 
@@ -10,6 +11,7 @@ export async function answerFromReference(dictionary, question, options) {
     (await answerFact(dictionary, question)) ??
     (await answerDifference(dictionary, question, options)) ??
     (await answerDefinition(dictionary, question, options)) ??
+    (await answerAttribute(dictionary, question)) ??
     answerDescription(dictionary, question)
   );
 }

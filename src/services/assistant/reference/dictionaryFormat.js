@@ -1,8 +1,8 @@
 // The dictionary asset is a hash table, read one bucket at a time. It starts
 // with BUCKET_COUNT + 1 little-endian uint32 file offsets, which delimit the
 // buckets. A bucket is UTF-8 text with one "\n<key>\t<JSON>" line per record.
-import { extractDistinctTerms } from '../text/terms';
-import { splitWords } from '../text/words';
+import { getBaseForm, isStopWord } from '../text/terms';
+import { applyReplacements, splitWords } from '../text/words';
 
 export const DICTIONARY_ASSET_NAME = 'dictionary.bin';
 
@@ -11,10 +11,21 @@ export const BUCKET_COUNT = 32749;
 export const OFFSET_BYTE_LENGTH = 4;
 export const HEADER_BYTE_LENGTH = (BUCKET_COUNT + 1) * OFFSET_BYTE_LENGTH;
 
-/** "The largest ocean" and "the largest ocean in the world" are one phrase. */
-const IMPLIED_TERMS = new Set(
-  extractDistinctTerms('world earth all ever living our solar system'),
-);
+/** Makes equal the phrases that differ only in wording. */
+const PHRASE_REWRITES = [
+  [/\b(?:world|on earth|all|ever|living|(?:our )?solar system)\b/g, ''],
+  [/\bto (?:set foot|walk|land|travel) (?=on|in)/, ''],
+  [/\b(?:mountain )?peak\b/, 'mountain'],
+  [/\b(?:usa?|united states of america)$/, 'united states'],
+  [/^what do you call|\b(?:word|term) for\b/, ''],
+  [/\b(?:baby|newborn)\b/, 'young'],
+  [/\b(?:morbid|abnormal|irrational) fear/, 'fear'],
+  [/\bscientific study|\bbranch of \w+ that studies/, 'study'],
+  [/\b1st\b/, 'first'],
+];
+
+/** Porter's stemmer is too strong for phrases: it makes "organism" equal to "organ". */
+const INFLECTION_PATTERN = /(?:ed|e?s|e|y)$/;
 
 export function getBucketIndex(key) {
   let hash = 0;
@@ -45,9 +56,14 @@ export function getFactKey(relation, subject) {
 
 /** Key of the one entry whose gloss has a phrase with exactly these terms, or null. */
 export function getPhraseKey(phrase) {
-  const terms = extractDistinctTerms(phrase).filter(
-    term => !IMPLIED_TERMS.has(term),
-  );
+  const terms = splitWords(
+    applyReplacements(
+      normalizeHeadword(phrase.replaceAll("'s", '')),
+      PHRASE_REWRITES,
+    ),
+  )
+    .filter(word => !isStopWord(word))
+    .map(word => getBaseForm(word).replace(INFLECTION_PATTERN, ''));
   return terms.length > 1 ? `phrase:${terms.sort().join(' ')}` : null;
 }
 
@@ -56,10 +72,24 @@ export function getPhraseKey(phrase) {
  * `category` is 'verb', 'adjective', 'adverb', 'noun', 'nature' (a noun for a
  * natural thing), or for a proper name 'person', 'place', 'event' or 'name'.
  */
-export function packSense({ label, gloss, category, weight, relatedWords }) {
-  return [label, gloss, category, weight, relatedWords];
+export function packSense({
+  label,
+  gloss,
+  category,
+  weight,
+  remarks,
+  relatedWords,
+}) {
+  return [label, gloss, category, weight, remarks, relatedWords];
 }
 
-export function unpackSense([label, gloss, category, weight, relatedWords]) {
-  return { label, gloss, category, weight, relatedWords };
+export function unpackSense([
+  label,
+  gloss,
+  category,
+  weight,
+  remarks,
+  relatedWords,
+]) {
+  return { label, gloss, category, weight, remarks, relatedWords };
 }

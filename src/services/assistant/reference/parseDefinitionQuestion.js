@@ -7,13 +7,17 @@ import { createWordSet, splitWords } from '../text/words';
  */
 const QUESTION_FORMS = [
   ['word', /^what (?:does|do) (.+) mean$/],
-  ['word', /^(?:what is )?(?:the |a )?(?:meaning|definition) of (.+)$/],
+  [
+    'word',
+    /^(?:what is )?(?:the |a )?(?:meaning(?! of life$)|definition) of (.+)$/,
+  ],
   ['word', /^(?:define:?|what is meant by) (.+)$/],
   ['word', /^(.+) (?:meaning|definition|means)$/],
   ['person', /^who (?:is|was|were) (.+)$/],
   ['person', /^what (?:is|was) (.+?) (?:best |most )?(?:famous|known) for$/],
-  ['place', /^where (?:is|are) (.+?)(?: located| situated)?$/],
-  ['event', /^when (?:was|were) (.+)$/],
+  ['person', /^what did (.+ .+) do$/],
+  ['place', /^where (?:is|are) (.+?)(?: located| situated| at)?$/],
+  ['event', /^when (?:was|were) (.+?)(?: fought)?$/],
   [
     'event',
     /^(?:when|what year) did (.+) (?:start|begin|end|happen|occur|take place)$/,
@@ -41,7 +45,7 @@ function isContextWord(word) {
 
 /**
  * Reads a normalized question as a request for a dictionary entry. Returns
- * { type, subject, isDefinite, isPlural }, or null.
+ * { type, subject, isDefinite, isNoun, isPlural }, or null.
  */
 export function parseDefinitionQuestion(question) {
   const [type, pattern] =
@@ -49,7 +53,9 @@ export function parseDefinitionQuestion(question) {
   if (!type) {
     return null;
   }
-  const phrase = question.match(pattern)[1].replace(/^the (?:word|term) /, '');
+  const phrase = question
+    .match(pattern)[1]
+    .replace(/^the (?:word|term|acronym|abbreviation) /, '');
   const subject = phrase.replace(/^(?:an?|the) /, '');
   const isMeaningless =
     type !== 'word' && splitWords(subject).every(isContextWord);
@@ -60,6 +66,7 @@ export function parseDefinitionQuestion(question) {
     type,
     subject,
     isDefinite: phrase.startsWith('the '),
+    isNoun: subject !== phrase,
     isPlural: /^what (?:are|were) /.test(question),
   };
 }

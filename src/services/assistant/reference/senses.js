@@ -21,6 +21,10 @@ export function filterSenses(senses, categories) {
   return senses.filter(sense => categories.includes(sense.category));
 }
 
+export function isAbbreviation(sense) {
+  return /^[A-Z]{2}/.test(sense.label);
+}
+
 /** Returns the entry of the headword that `word` is a regular inflection of, or null. */
 export async function findBaseEntry(dictionary, word) {
   for (const [suffix, replacement, categories] of INFLECTIONS) {
@@ -71,5 +75,6 @@ export function formatSense({ label, gloss }) {
   const [, topic, definition] = gloss.match(/^(\([^()]*\) )?(.*?)\.?$/);
   // "pH" and "mRNA" keep their case.
   const heading = /^.[A-Z]/.test(label) ? label : capitalizeText(label);
-  return `${heading}${topic ? ` ${topic.trim()}` : ''}: ${definition}.`;
+  const hasTopic = topic && !heading.endsWith(')');
+  return `${heading}${hasTopic ? ` ${topic.trim()}` : ''}: ${definition}.`;
 }

@@ -3,7 +3,7 @@ import { splitWords } from '../text/words';
 
 /** Words of one class share features, so a rare word inherits its class's weights. */
 const WORD_CLASSES = {
-  WEATHER: `weather forecast temperature temp humidity rain snow wind storm hail
+  WEATHER: `weather wether forecast temperature temp humidity rain snow wind storm hail
     fog thunder thunderstorm sleet drizzle shower cloud sunshine frost blizzard
     precipitation uv pollen`,
   CONDITION: `hot cold warm cool chilly freezing sunny cloudy windy rainy snowy

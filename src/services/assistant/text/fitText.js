@@ -35,3 +35,12 @@ export function fitText(text, maxLength) {
   // The text has no spaces. Do not leave half of a surrogate pair.
   return `${head.slice(0, -1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
+
+/** Fits `text` to `maxLength`, then appends each of `additions` that fits whole. */
+export function appendFittingTexts(text, additions, maxLength) {
+  return additions.reduce(
+    (result, addition) =>
+      result.length + addition.length <= maxLength ? result + addition : result,
+    fitText(text, maxLength),
+  );
+}

@@ -7,6 +7,7 @@ const REPLACEMENTS = [
   [/(?:[\s?.,:=]|(?<![\d)]\s?)!)+$/, ''],
   [/\b(what|who|where|when|how)'?s\b/g, '$1 is'],
   [/^(?:(?:hi|hello|hey|ok|okay|so),? )(?=wh|how|can|could|please)/, ''],
+  [/\bww ?(1|2|ii?)\b/, 'world war $1'],
   [/^please,? |,? please$/g, ''],
   [/^(?:can|could|would|will) you (?:please )?/, ''],
   [/^(?:tell me|do you know|i (?:need|want|would like) to know) (?!about)/, ''],

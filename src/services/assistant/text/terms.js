@@ -13,16 +13,16 @@ export function isStopWord(word) {
   return STOP_WORDS.has(word);
 }
 
-/** Maps related words ("wrote", "writer", "writing") to one string. */
-export function getTerm(word) {
-  return stem(Object.hasOwn(baseForms, word) ? baseForms[word] : word);
+/** Maps "wrote" and "writer" to "write", and "French" to "france". */
+export function getBaseForm(word) {
+  return Object.hasOwn(baseForms, word) ? baseForms[word] : word;
 }
 
-/** Returns the terms of the content words of `text`, in order. */
+/** Returns the terms of `text`: the stemmed base forms of its content words, in order. */
 export function extractTerms(text) {
   return splitWords(text)
     .filter(word => !isStopWord(word))
-    .map(getTerm);
+    .map(word => stem(getBaseForm(word)));
 }
 
 export function extractDistinctTerms(text) {
