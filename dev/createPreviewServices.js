@@ -13,9 +13,11 @@ import { createPdfPageView } from './adapters/createPdfPageView';
 import { createFakeAssistant } from './fakes/createFakeAssistant';
 import { createFakeDictation } from './fakes/createFakeDictation';
 import { createFakeModelFileRuntime } from './fakes/createFakeModelFileRuntime';
+import { createFakeRecognizer } from './fakes/createFakeRecognizer';
 import { createFakeRouter } from './fakes/createFakeRouter';
 import { createFakeSystemModel } from './fakes/createFakeSystemModel';
 import { createFakeSurfaceCameraView } from './fakes/createFakeSurfaceCameraView';
+import { createFaultyKeyValueStore } from './fakes/createFaultyKeyValueStore';
 import { createSampleEvents } from './fakes/createSampleEvents';
 
 const PARIS_COORDINATES = { lat: 48.85661, lon: 2.35222 };
@@ -27,7 +29,9 @@ export function createPreviewServices(parameters) {
   const assetReader = browserAssetReader;
 
   return {
-    keyValueStore: createBrowserKeyValueStore(),
+    keyValueStore: parameters.has('storage')
+      ? createFaultyKeyValueStore(parameters.get('storage'))
+      : createBrowserKeyValueStore(),
     fileSystem,
     assetReader,
     filePicker: createBrowserFilePicker(fileSystem),
@@ -60,6 +64,9 @@ export function createPreviewServices(parameters) {
           isMissing: parameters.get('assistant') === 'missing',
           text: parameters.get('answer') ?? undefined,
         })
+      : undefined,
+    recognizer: parameters.has('reading')
+      ? createFakeRecognizer(parameters.get('reading'))
       : undefined,
     router: parameters.has('router')
       ? createFakeRouter(parameters.get('router'))
