@@ -7,6 +7,12 @@ export const GAP = 12;
 /** Smallest width and height of anything that can be tapped. */
 export const TOUCH_TARGET_SIZE = 44;
 
+/**
+ * On Android, Gesture Handler passes a touch through a view that has no background
+ * drawable, to the canvas below. A border radius gives it one.
+ */
+export const TOUCH_BLOCKER_STYLE = { borderRadius: 1 };
+
 /** Lists, settings and sheets are centred at this width on wider screens. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -1,6 +1,6 @@
 import { Linking, StyleSheet, Text } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { TOUCH_BLOCKER_STYLE, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
 import { Touchable } from '../common/Touchable';
 
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    ...TOUCH_BLOCKER_STYLE,
   },
   label: { ...TYPOGRAPHY.subtitle, textDecorationLine: 'underline' },
 });

@@ -9,7 +9,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useInkStore } from '../../context/StoresContext';
 import { useEntryStyle } from '../../hooks/useEntryStyle';
 import { selectInkPage } from '../../stores/inkStore';
-import { TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { TOUCH_BLOCKER_STYLE, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
 import { Touchable } from '../common/Touchable';
 import { WeatherCredit } from '../notes/WeatherCredit';
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
+    ...TOUCH_BLOCKER_STYLE,
   },
   text: { ...TYPOGRAPHY.subtitle, flexShrink: 1, fontWeight: '600' },
 });

@@ -1,12 +1,13 @@
+import {
+  MAX_ANSWER_LENGTH,
+  MAX_SUMMARY_LENGTH,
+} from '../../constants/answerLengths';
 import { DISSOLVE_DURATION_MS } from '../../constants/timing';
 import { createPlayback } from './answerPlayback';
 import { createAnswerRecord } from './answerRecord';
 import { removeQuestionInk } from './questionInk';
 import { createRepeatedQuestion } from './savedAnswers';
 import { isPageDeleted, loadCurrentPage } from './tabletPages';
-
-const MAX_ANSWER_LENGTH = 600;
-const MAX_SUMMARY_LENGTH = 1200;
 
 function getMaxLength({ kind, marginBox }) {
   const maxLength = kind === 'summary' ? MAX_SUMMARY_LENGTH : MAX_ANSWER_LENGTH;

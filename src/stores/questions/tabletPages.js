@@ -6,19 +6,17 @@ import { ServiceError } from '../../services/errors';
 import { createTabletPageRef } from '../../services/storage/pageRefs';
 import { selectDocument } from '../documentsStore';
 import { selectInkPage } from '../inkStore';
-import { selectNotebook } from '../notebooksStore';
+import { findPagePosition, selectNotebook } from '../notebooksStore';
 
 /** Letters stand on the rule below their line, and descend this far past it. */
 const DESCENDER_DEPTH = 8;
 
-function getPages(stores, notebookRef) {
-  return selectNotebook(stores.notebooks.getState(), notebookRef).pages;
-}
-
-function findPagePosition(stores, pageRef) {
-  return getPages(stores, pageRef).findIndex(
-    ({ index }) => index === pageRef.tabletPageIndex,
-  );
+/** Returns the { index, size } of the page that is `offset` pages after `pageRef`, if any. */
+function findPage(stores, pageRef, offset = 0) {
+  const notebook = selectNotebook(stores.notebooks.getState(), pageRef);
+  return notebook.pages[
+    findPagePosition(notebook, pageRef.tabletPageIndex) + offset
+  ];
 }
 
 /** Loads the notebook and the ink of its current page, and returns that page's ref. */
@@ -42,12 +40,12 @@ export function isPageDeleted(stores, pageRef) {
   const isDocumentDeleted =
     documentId !== null &&
     !selectDocument(stores.documents.getState(), documentId);
-  return isDocumentDeleted || findPagePosition(stores, pageRef) === -1;
+  return isDocumentDeleted || !findPage(stores, pageRef);
 }
 
 /** Returns the page's size. A page that was never written first takes `blankPageSize`. */
 export function ensurePageSize(stores, pageRef, blankPageSize) {
-  const { size } = getPages(stores, pageRef)[findPagePosition(stores, pageRef)];
+  const { size } = findPage(stores, pageRef);
   if (size === null) {
     stores.notebooks
       .getState()
@@ -69,9 +67,7 @@ export function fitPageToStroke(stores, stroke, blankPageSize) {
 
 /** Returns the ref of a blank page directly after `pageRef`, and adds one if needed. */
 export function ensureBlankPageAfter(stores, pageRef) {
-  const nextPage = getPages(stores, pageRef)[
-    findPagePosition(stores, pageRef) + 1
-  ];
+  const nextPage = findPage(stores, pageRef, 1);
   const pageIndex =
     nextPage?.size === null
       ? nextPage.index
