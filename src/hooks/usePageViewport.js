@@ -67,7 +67,8 @@ function useLayout({ pageSize, paneSize, insets = {}, fitScale, maxZoom }) {
 /**
  * Holds the pan and zoom of a page in a pane, for InkCanvas. `fitScale` is the
  * scale at rest, and a `maxZoom` of 1 only scrolls. `sharedTransform` moves on the
- * UI thread; `settledTransform` follows it in React once it comes to rest.
+ * UI thread; `settledTransform` follows it in React once it comes to rest. The
+ * canvas sets the shared value `isPenDown`, during which nothing moves the page.
  */
 export function usePageViewport(options) {
   const layout = useLayout(options);
@@ -81,6 +82,7 @@ export function usePageViewport(options) {
   const x = useSharedValue(settledTransform.x);
   const y = useSharedValue(settledTransform.y);
   const sharedTransform = useMemo(() => ({ scale, x, y }), [scale, x, y]);
+  const isPenDown = useSharedValue(false);
   const settleTimeoutId = useSharedValue(undefined);
 
   function getTargetTransform() {
@@ -116,6 +118,9 @@ export function usePageViewport(options) {
   );
 
   function animateToView(view) {
+    if (isPenDown.get()) {
+      return;
+    }
     targetViewRef.current = view;
     const target = getTargetTransform();
     writeTransform(sharedTransform, {
@@ -148,6 +153,7 @@ export function usePageViewport(options) {
       layout,
       sharedTransform,
       settledTransform,
+      isPenDown,
       showBox,
       fitBoxWidth,
       resetView,
@@ -156,6 +162,7 @@ export function usePageViewport(options) {
       layout,
       sharedTransform,
       settledTransform,
+      isPenDown,
       showBox,
       fitBoxWidth,
       resetView,

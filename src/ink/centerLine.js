@@ -3,8 +3,8 @@ import { clamp, getDistance } from './geometry';
 /** A sharper turn between two samples (60°) is a corner and is not rounded. */
 const CORNER_ANGLE = Math.PI / 3;
 
-/** An arc is cut into straight pieces that each turn by about this angle (10°). */
-const PIECE_TURN_ANGLE = Math.PI / 18;
+/** An arc is cut into straight pieces that each turn by about this angle (6°). */
+const PIECE_TURN_ANGLE = Math.PI / 30;
 
 /** Distance of the two extra points from a corner, as a fraction of the stroke width. */
 const CORNER_INSET_RATIO = 0.25;

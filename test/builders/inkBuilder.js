@@ -48,3 +48,11 @@ export function buildDrawing(points, fields) {
     ...fields,
   };
 }
+
+/** Returns `pointCount` samples of cursive loops that run to the right from `start`. */
+export function buildLoopPoints(start, pointCount) {
+  return Array.from({ length: pointCount }, (_, index) => ({
+    x: start.x + index / 4 + 6 * Math.sin(index / 4),
+    y: start.y + 10 * Math.cos(index / 4),
+  }));
+}

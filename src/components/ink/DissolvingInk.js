@@ -18,34 +18,45 @@ import { InkSvg } from './InkSvg';
 /** Room in page units for the widest stage to spread into. */
 const SPREAD_MARGIN = 18;
 
+/** Relative to the path, because Android ignores the viewBox for bounds in user space. */
+const FILTER_BOUNDS = { x: '-50%', y: '-50%', width: '200%', height: '200%' };
+
+/** The fractions of the duration at which a stage has each of its `opacities`. */
 const KEYFRAME_TIMES = [0, 0.2, 0.45, 0.7, 1];
 
 /**
- * The ink stays sharp, then bleeds unevenly along the fibres, then is a pale stain.
- * `spread` and `dashes` stroke its outline with irregular blots. Each stage is drawn
- * once and only its opacity is animated: a native blur is too slow to run per frame.
+ * The ink is sharp, then feathers along the fibres, then is a blotchy stain. Fibres and
+ * blots are irregular dashes around its outline. Each stage is drawn once and only its
+ * opacity is animated, because a native blur is too slow to run per frame.
  */
 const STAGES = [
   {
     name: 'stain',
-    blur: 3,
-    spread: 3.5,
-    dashes: [5, 13, 1, 19, 9, 11, 2, 23],
-    opacities: [0, 0.1, 0.42, 0.3, 0],
+    blur: 1.9,
+    opacities: [0, 0.04, 0.3, 0.24, 0],
+    pathProps: {
+      fillOpacity: 0.4,
+      strokeWidth: 5,
+      strokeLinecap: 'round',
+      strokeDasharray: [0.5, 17, 4, 29, 1, 11, 2, 37],
+    },
   },
   {
-    name: 'bleed',
-    blur: 1,
-    spread: 1.8,
-    dashes: [2, 7, 0.5, 12, 5, 6, 1, 16],
-    opacities: [0, 0.8, 0.5, 0.08, 0],
+    name: 'feathered',
+    blur: 0.65,
+    opacities: [0, 0.75, 0.5, 0.1, 0],
+    pathProps: {
+      strokeWidth: 3.6,
+      strokeOpacity: 0.8,
+      strokeLinejoin: 'round',
+      strokeDasharray: [0.5, 1.1, 0.3, 2.9, 1.2, 0.7, 0.4, 4.3, 0.7, 1.7],
+    },
   },
-  { name: 'sharp', blur: 0, spread: 0, opacities: [1, 0.65, 0, 0, 0] },
+  { name: 'sharp', blur: 0, opacities: [1, 0.6, 0, 0, 0] },
 ];
 
 function DissolveStage({ stage, progress, path, color, region }) {
-  const { name, blur, spread, dashes, opacities } = stage;
-  const { x, y, width, height } = region;
+  const { name, blur, opacities, pathProps } = stage;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), KEYFRAME_TIMES, opacities),
   }));
@@ -60,11 +71,7 @@ function DissolveStage({ stage, progress, path, color, region }) {
         ) : (
           <>
             <Defs>
-              <Filter
-                id={name}
-                filterUnits="userSpaceOnUse"
-                {...{ x, y, width, height }}
-              >
+              <Filter id={name} {...FILTER_BOUNDS}>
                 <FeGaussianBlur stdDeviation={blur} />
               </Filter>
             </Defs>
@@ -72,10 +79,7 @@ function DissolveStage({ stage, progress, path, color, region }) {
               d={path}
               fill={color}
               stroke={color}
-              strokeWidth={spread}
-              strokeDasharray={dashes}
-              strokeLinecap="round"
-              strokeLinejoin="round"
+              {...pathProps}
               filter={`url(#${name})`}
             />
           </>

@@ -20,7 +20,7 @@ import { useInkRegion } from './useInkRegion';
 /**
  * Fills its pane with the ink of `pageRef`, and edits that ink through the store.
  *
- * - `viewport` comes from usePageViewport. `tablePose` replaces it in Table mode.
+ * - `viewport` comes from usePageViewport. `tableProjection` replaces it in Table mode.
  * - `tool` is 'pen', 'highlighter', 'eraser', 'lasso' or 'read'. `width` is in page
  *   units. A canvas that `isDisabled` still pans and zooms.
  * - `reveals` has a reveal for the id of each answer that is being written.
@@ -30,12 +30,12 @@ import { useInkRegion } from './useInkRegion';
  *   `onLasso(points)`. Navigation calls `onSwipe(+1 | -1)` and `onDoubleTap(point)`.
  */
 export function InkCanvas(props) {
-  const { pageRef, viewport, tablePose, tool, color, pageColors } = props;
+  const { pageRef, viewport, tableProjection, tool, color, pageColors } = props;
   const { reveals, dissolvingStrokes, background, children } = props;
   const { userInk, answerInk } = pageColors;
   const { lookId } = useAppearance();
   const { status, strokeChunks, answers } = useInkPage(pageRef);
-  const region = useInkRegion(viewport, Boolean(tablePose));
+  const region = useInkRegion(viewport, Boolean(tableProjection));
   const liveTip = useSharedValue(createLiveTip());
   const { handlers, progress, hiddenIds } = useCanvasHandlers(props);
   const gesture = useCanvasGesture({ ...props, liveTip, handlers });
@@ -59,7 +59,7 @@ export function InkCanvas(props) {
       <PagePlane
         pageSize={viewport.layout.pageSize}
         sharedTransform={viewport.sharedTransform}
-        projection={tablePose?.projection}
+        projection={tableProjection}
       >
         <View style={[StyleSheet.absoluteFill, styles.layers]}>
           {background}

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { InkSvg } from './InkSvg';
 import { StrokePaths } from './StrokePaths';
 
-/** Chunks that are outlined in one frame while a page opens: about 200 strokes. */
-const CHUNKS_PER_FRAME = 4;
+/** Chunks that are outlined in one frame while a page opens: about 100 strokes. */
+const CHUNKS_PER_FRAME = 2;
 
 /** Returns the newest of `chunks` at first and more each frame, so a full page never blocks input. */
 function useProgressiveChunks(chunks) {

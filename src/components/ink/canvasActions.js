@@ -25,9 +25,9 @@ const PAGE_EDGE_SLOP = 12;
  * Returns the page's `scale`, the `pagePoint` nearest to `panePoint`, and whether
  * `panePoint` `isOnPage`. Returns null when no table lies under it.
  */
-function locatePoint({ layout, sharedTransform, tablePose }, panePoint) {
+function locatePoint({ layout, sharedTransform, tableProjection }, panePoint) {
   'worklet';
-  const projection = tablePose?.projection.get();
+  const projection = tableProjection?.get();
   if (projection === null) {
     return null;
   }
@@ -82,7 +82,7 @@ function extendStroke(canvas, { touch }) {
 
 function beginStroke(canvas, { touch }) {
   'worklet';
-  canvas.tablePose?.isHeld.set(true);
+  canvas.isPenDown.set(true);
   stopTransform(canvas.sharedTransform);
   const { scale } = locatePoint(canvas, touch);
   scheduleOnRN(canvas.handlers.onStrokeBegin, addSample(canvas, touch), scale);
@@ -90,7 +90,7 @@ function beginStroke(canvas, { touch }) {
 
 function endStroke(canvas, { type }) {
   'worklet';
-  canvas.tablePose?.isHeld.set(false);
+  canvas.isPenDown.set(false);
   canvas.liveTip.get().lastSample = null;
   scheduleOnRN(canvas.handlers.onStrokeEnd, type === 'finishStroke');
 }
@@ -153,7 +153,7 @@ export function runActions(canvas, actions) {
   for (const action of actions) {
     STROKE_ACTIONS[action.type]?.(canvas, action);
     // A page on the table moves only with the camera.
-    if (!canvas.tablePose) {
+    if (!canvas.tableProjection) {
       VIEW_ACTIONS[action.type]?.(canvas, action);
     }
   }

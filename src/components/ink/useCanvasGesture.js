@@ -94,11 +94,11 @@ export function useCanvasGesture({
   tool,
   width,
   isDisabled,
-  tablePose,
+  tableProjection,
   liveTip,
   handlers,
 }) {
-  const { layout, sharedTransform, settledTransform } = viewport;
+  const { layout, sharedTransform, settledTransform, isPenDown } = viewport;
   const inputMode = useSettingsStore(settings => settings.inputMode);
   const pointerState = useSharedValue(createPointerState());
   const anchorTransform = useSharedValue(settledTransform);
@@ -108,8 +108,9 @@ export function useCanvasGesture({
       createGestureConfig({
         layout,
         sharedTransform,
+        isPenDown,
         anchorTransform,
-        tablePose,
+        tableProjection,
         pointerState,
         liveTip,
         tool,
@@ -121,8 +122,9 @@ export function useCanvasGesture({
     [
       layout,
       sharedTransform,
+      isPenDown,
       anchorTransform,
-      tablePose,
+      tableProjection,
       pointerState,
       liveTip,
       tool,

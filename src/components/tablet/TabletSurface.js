@@ -11,7 +11,7 @@ import { selectDissolvingStrokes } from '../../stores/questions/questionsStore';
 import { fitPageToStroke } from '../../stores/questions/tabletPages';
 import { InkCanvas } from '../ink/InkCanvas';
 import { TableSheet } from '../table/TableSheet';
-import { useTablePose } from '../table/useTablePose';
+import { useTableProjection } from '../table/useTableProjection';
 import { AnswerCaptions } from './AnswerCaptions';
 import { DictationPreview } from './DictationPreview';
 import { PageLoadFailure } from './PageLoadFailure';
@@ -46,7 +46,7 @@ export function TabletSurface({
   const stores = useStores();
   const { lookId, pageColors } = useAppearance();
   const viewport = usePageViewport(getViewportOptions(size, paneSize, insets));
-  const tablePose = useTablePose(table, viewport.layout);
+  const tableProjection = useTableProjection(table, viewport);
   const status = useInkStore(state => selectInkPage(state, pageRef).status);
   const reveals = useQuestionsStore(state => state.reveals);
   const dissolvingStrokes = useQuestionsStore(state =>
@@ -85,7 +85,7 @@ export function TabletSurface({
   }
   return (
     <>
-      {!tablePose && (
+      {!tableProjection && (
         <PageTexture
           lookId={lookId}
           {...paneSize}
@@ -96,9 +96,9 @@ export function TabletSurface({
       <InkCanvas
         pageRef={pageRef}
         viewport={viewport}
-        tablePose={tablePose}
+        tableProjection={tableProjection}
         background={
-          tablePose && <TableSheet pageSize={viewport.layout.pageSize} />
+          tableProjection && <TableSheet pageSize={viewport.layout.pageSize} />
         }
         tool={tool}
         color="default"

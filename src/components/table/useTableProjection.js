@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import {
   useAnimatedReaction,
   useDerivedValue,
@@ -11,13 +10,11 @@ import { getPlacement, getProjection, smoothPose } from '../../ink/projection';
 const PREVIEW_OPACITY = 0.55;
 
 /**
- * Returns InkCanvas's `tablePose` for the page of `layout`, or null unless `table`
- * (from useTableMode) is active. The canvas sets `isHeld` while the pen is down,
- * and the page then stays still.
+ * Returns InkCanvas's `tableProjection` for the page of a viewport, or null unless
+ * `table` (from useTableMode) is active. The pose is held while the pen is down.
  */
-export function useTablePose(table, layout) {
+export function useTableProjection(table, { layout, isPenDown }) {
   const { isActive, pose, placement } = table ?? {};
-  const isHeld = useSharedValue(false);
   const shownPose = useSharedValue(null);
 
   useAnimatedReaction(
@@ -25,7 +22,7 @@ export function useTablePose(table, layout) {
     nextPose => {
       if (nextPose === null) {
         shownPose.set(null);
-      } else if (nextPose.isTracking && !isHeld.get()) {
+      } else if (nextPose.isTracking && !isPenDown.get()) {
         shownPose.set(smoothPose(shownPose.get(), nextPose));
       }
     },
@@ -41,8 +38,5 @@ export function useTablePose(table, layout) {
     );
   });
 
-  return useMemo(
-    () => (isActive ? { projection, isHeld } : null),
-    [isActive, projection, isHeld],
-  );
+  return isActive ? projection : null;
 }
