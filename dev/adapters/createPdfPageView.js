@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { openPdfFile } from '../../src/services/pdf/pdfFile';
 
 /** Drawing, unlike text extraction, needs fonts and the image decoders. */
@@ -73,11 +74,11 @@ export function createPdfPageView(services) {
     onError,
   }) {
     const containerRef = useRef(null);
-    const handleRendered = useEffectEvent(canvas => {
+    const handleRendered = useLatestCallback(canvas => {
       containerRef.current.replaceChildren(canvas);
       onLoad?.();
     });
-    const handleError = useEffectEvent(error => onError?.(error));
+    const handleError = useLatestCallback(error => onError?.(error));
 
     useEffect(() => {
       const controller = new AbortController();
@@ -97,7 +98,7 @@ export function createPdfPageView(services) {
         controller.abort();
         release();
       };
-    }, [pageNumber, path, width]);
+    }, [handleError, handleRendered, pageNumber, path, width]);
 
     return <div ref={containerRef} style={{ width, height }} />;
   };

@@ -11,21 +11,21 @@ import { ToolOptions } from './tools/ToolOptions';
 
 /** The one control above the toolbar: the first of these that applies. */
 function ContextControl({ notebookRef, layout, tools, search, pager }) {
-  const isAnswering = useQuestionsStore(
-    state => selectActiveQuestion(state, notebookRef) !== null,
+  const answerSurface = useQuestionsStore(
+    state => selectActiveQuestion(state, notebookRef)?.surface,
   );
 
   if (tools.isOptionsOpen) {
     return <ToolOptions tools={tools} />;
   }
+  // A visible tablet page has Finish and Stop for its own answers.
+  if (answerSurface === 'pdf' || (answerSurface && !layout.isTabletVisible)) {
+    return <WritingControls />;
+  }
   if (search.selectedMatch) {
     return <MatchStepper search={search} />;
   }
-  // A visible tablet page has its own Finish and Stop, and leaves no room for the pager here.
-  if (layout.isTabletVisible) {
-    return null;
-  }
-  return isAnswering ? <WritingControls /> : pager;
+  return layout.isTabletVisible ? null : pager;
 }
 
 /** The controls that float over the bottom of the PDF, and rise with the sheet. */

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useQuestionsStore } from '../../context/StoresContext';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { useUndoHistory } from '../../hooks/useUndoHistory';
@@ -33,7 +32,7 @@ function Panes({ size, openDocument, search, pager }) {
   const history = useUndoHistory(document.id, pageRef =>
     showSurface(pageRef.surface),
   );
-  const finishAnswer = useQuestionsStore(state => state.finishAnswer);
+
   useToastClearance(layout.toastBottom - safeInsets.bottom);
 
   useEffect(() => {
@@ -41,9 +40,6 @@ function Panes({ size, openDocument, search, pager }) {
       showSurface('pdf');
     }
   }, [search.selectedMatch, showSurface, tools.isOptionsOpen]);
-
-  // An answer that nobody sees being written must not delay the next page's questions.
-  useEffect(() => finishAnswer, [finishAnswer, notebookRef]);
 
   return (
     <>
@@ -64,7 +60,7 @@ function Panes({ size, openDocument, search, pager }) {
         pager={pager}
       />
       <TabletPane
-        questionContext={questionContext}
+        openDocument={openDocument}
         layout={layout}
         sheet={sheet}
         tool={tools.tool}

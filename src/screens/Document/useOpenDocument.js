@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../context/ServicesContext';
-import { useDocumentsStore } from '../../context/StoresContext';
+import { useStores } from '../../context/StoresContext';
 import { getDocumentPath } from '../../services/storage/documentFiles';
 import { usePdfReader } from './usePdfReader';
 
@@ -10,7 +10,9 @@ export function useOpenDocument(document) {
   const { id: documentId, lastPage: pageNumber } = document;
   const path = getDocumentPath(useServices().fileSystem, document);
   const { reader, error, retryOpening } = usePdfReader(path);
-  const recordOpenedPage = useDocumentsStore(state => state.recordOpenedPage);
+  const stores = useStores();
+  const { recordOpenedPage } = stores.documents.getState();
+  const { askQuestion, finishAnswer } = stores.questions.getState();
 
   const recordOpening = useLatestCallback(() => {
     recordOpenedPage(documentId, pageNumber);
@@ -26,6 +28,15 @@ export function useOpenDocument(document) {
     [documentId, pageNumber, reader],
   );
 
+  // An answer that nobody sees being written must not delay the next page's questions.
+  useEffect(() => finishAnswer, [finishAnswer, pageNumber]);
+
+  /** Skips the rest of the current answer's animation, so that a tap has an effect at once. */
+  function askAboutPage(question) {
+    finishAnswer();
+    return askQuestion({ ...questionContext, ...question });
+  }
+
   return {
     document,
     path,
@@ -35,5 +46,6 @@ export function useOpenDocument(document) {
     pageNumber,
     goToPage: nextPageNumber => recordOpenedPage(documentId, nextPageNumber),
     questionContext,
+    askAboutPage,
   };
 }

@@ -26,7 +26,7 @@ export function PdfCanvas({
   focusedNote,
   onPageError,
 }) {
-  const { document, reader, questionContext, goToPage } = openDocument;
+  const { document, reader, askAboutPage, goToPage } = openDocument;
   const { pageNumber, size } = page;
   const { lookId } = useAppearance();
   const reveals = useQuestionsStore(state => state.reveals);
@@ -48,7 +48,7 @@ export function PdfCanvas({
   const { mark, inspectDrawing, explainMark, dismissMark } = usePassageMark({
     pageRef,
     getContent,
-    questionContext,
+    askAboutPage,
   });
 
   /** A page whose text cannot be extracted is treated like a scan. */

@@ -15,17 +15,17 @@ export function getMarkButtonPosition(
   'worklet';
   const top = markBox.y * transform.scale + transform.y;
   const bottom = top + markBox.height * transform.scale;
-  const right = (markBox.x + markBox.width) * transform.scale + transform.x;
+  const left = markBox.x * transform.scale + transform.x;
+  const right = left + markBox.width * transform.scale;
   const maxX = paneSize.width - insets.right - buttonSize.width;
   const maxY = paneSize.height - insets.bottom - buttonSize.height;
   const aboveY = top - MARK_GAP - buttonSize.height;
 
+  let x = right + MARK_GAP;
   let y = (top + bottom - buttonSize.height) / 2;
-  if (right + MARK_GAP > maxX) {
+  if (x > maxX) {
+    x = (left + right - buttonSize.width) / 2;
     y = aboveY >= insets.top ? aboveY : bottom + MARK_GAP;
   }
-  return {
-    x: clamp(right + MARK_GAP, insets.left, maxX),
-    y: clamp(y, insets.top, maxY),
-  };
+  return { x: clamp(x, insets.left, maxX), y: clamp(y, insets.top, maxY) };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useInkStore, useStores } from '../../../context/StoresContext';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import {
@@ -16,8 +16,10 @@ function isDrawingPresent(drawing, { strokeChunks }) {
 }
 
 /** Turns the last stroke or lasso on `pageRef` into a `mark` whose passage can be explained. */
-export function usePassageMark({ pageRef, getContent, questionContext }) {
-  const { ink, questions } = useStores();
+export function usePassageMark({ pageRef, getContent, askAboutPage }) {
+  const { ink } = useStores();
+  // The boxes of answers that have not fully arrived.
+  const reservedBoxesRef = useRef(new Set());
   const [drawing, setDrawing] = useState(null);
   const [detection, setDetection] = useState(null);
   const isPresent = useInkStore(
@@ -42,31 +44,31 @@ export function usePassageMark({ pageRef, getContent, questionContext }) {
     });
   }
 
-  function explainMark() {
+  async function explainMark() {
     const inkPage = selectInkPage(ink.getState(), pageRef);
-    const { activeQuestion, askQuestion } = questions.getState();
-    const occupiedBoxes = getOccupiedBoxes({
+    const inkBoxes = getOccupiedBoxes({
       strokes: getPageStrokes(inkPage),
       answers: inkPage.answers,
     });
-    // An answer that is still arriving may yet fill its whole box.
-    if (activeQuestion?.question.marginBox) {
-      occupiedBoxes.push(activeQuestion.question.marginBox);
-    }
+    const reservedBoxes = reservedBoxesRef.current;
     const placement = {
       content: detection.content,
       markBox: mark.box,
-      occupiedBoxes,
+      occupiedBoxes: [...inkBoxes, ...reservedBoxes],
     };
+    const marginBox = findMarginBox(placement);
+    const markerBox = findMarkerBox(placement);
+
     dismissMark();
-    askQuestion({
-      ...questionContext,
+    reservedBoxes.add(marginBox ?? markerBox);
+    await askAboutPage({
       kind: 'passage',
       questionText: 'Explain this passage',
       passageText: mark.passageText,
-      marginBox: findMarginBox(placement),
-      markerBox: findMarkerBox(placement),
+      marginBox,
+      markerBox,
     });
+    reservedBoxes.delete(marginBox ?? markerBox);
   }
 
   useEffect(() => () => setDrawing(null), [pageRef.page]);

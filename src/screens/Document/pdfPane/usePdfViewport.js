@@ -8,7 +8,7 @@ import { selectInkPage } from '../../../stores/inkStore';
 const MAX_ZOOM = 5;
 
 /** Line height in pt on screen from which a margin answer is comfortable to read. */
-const READABLE_LINE_HEIGHT = 18;
+const READABLE_LINE_HEIGHT = 16;
 
 /** Page units around a search match that are shown with it: about three lines. */
 const MATCH_CONTEXT_SIZE = 40;

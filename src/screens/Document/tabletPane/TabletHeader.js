@@ -46,7 +46,6 @@ export function TabletHeader({
     <View
       style={[
         styles.frame,
-        !layout.isWide && styles.sheetFrame,
         {
           paddingLeft: left,
           paddingRight: right,
@@ -95,10 +94,6 @@ function createStyles(colors) {
   return StyleSheet.create({
     // Opaque, because the page scrolls under it.
     frame: { position: 'absolute', top: 0, width: '100%' },
-    sheetFrame: {
-      borderTopLeftRadius: RADII.sheet,
-      borderTopRightRadius: RADII.sheet,
-    },
     header: {
       flexDirection: 'row',
       alignItems: 'flex-end',

@@ -1,13 +1,19 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useQuestionsStore } from '../../../context/StoresContext';
-import {
-  selectActiveQuestion,
-  selectFailure,
-} from '../../../stores/questions/questionsStore';
+import { getNotebookKey } from '../../../services/storage/pageRefs';
+import { selectActiveQuestion } from '../../../stores/questions/questionsStore';
 
-function selectTabletQuestion(state, notebookRef) {
+/** Returns a value that changes whenever something new lands on the notebook's pages, or null. */
+function selectTabletActivity(state, notebookRef) {
+  const { failure } = state;
+  if (
+    failure &&
+    getNotebookKey(failure.notebookRef) === getNotebookKey(notebookRef)
+  ) {
+    return failure;
+  }
   const activeQuestion = selectActiveQuestion(state, notebookRef);
-  return activeQuestion?.surface === 'tablet' ? activeQuestion.question : null;
+  return activeQuestion?.surface === 'tablet' ? activeQuestion.phase : null;
 }
 
 /**
@@ -16,10 +22,9 @@ function selectTabletQuestion(state, notebookRef) {
  */
 export function useSheetPosition(notebookRef, focusedNote) {
   const [position, setPosition] = useState('collapsed');
-  const question = useQuestionsStore(state =>
-    selectTabletQuestion(state, notebookRef),
+  const tabletActivity = useQuestionsStore(state =>
+    selectTabletActivity(state, notebookRef),
   );
-  const failure = useQuestionsStore(state => selectFailure(state, notebookRef));
 
   /** Moves the sheet to half height if it hides `surface`, which is 'pdf' or 'tablet'. */
   const showSurface = useCallback(surface => {
@@ -28,10 +33,10 @@ export function useSheetPosition(notebookRef, focusedNote) {
   }, []);
 
   useEffect(() => {
-    if (question || failure) {
+    if (tabletActivity) {
       showSurface('tablet');
     }
-  }, [failure, question, showSurface]);
+  }, [showSurface, tabletActivity]);
 
   useEffect(() => {
     if (focusedNote) {
