@@ -38,10 +38,21 @@ export const CREDIT_SECTIONS = [
           'Sheldon B. Michaels, after Rob Leuschke, Crystal Kluge, Fontstage, Paul D. Hunt and Kimberly Geswein',
         license: 'SIL Open Font License',
       },
+      {
+        name: 'Handwriting fonts from Google Fonts',
+        makers:
+          'The authors of Allison, Annie Use Your Telescope, Architects Daughter, Bad Script, Caveat, Cedarville Cursive, Covered By Your Grace, Damion, Dancing Script, Gaegu, Gloria Hallelujah, Herr Von Muellerhoff, Homemade Apple, Indie Flower, Kalam, La Belle Aurore, Licorice, Liu Jian Mao Cao, Long Cang, Mansalva, Marck Script, Meow Script, Mr De Haviland, Ms Madi, Nanum Pen Script, Oooh Baby, Playwrite DE LA, Reenie Beanie, Sacramento, Schoolbell, Shadows Into Light, Swanky and Moo Moo, The Girl Next Door, Vibur and Whisper',
+        license: 'SIL Open Font License or Apache 2.0',
+      },
+      {
+        name: 'SymSpell word frequencies',
+        makers: 'Wolf Garbe',
+        license: 'MIT',
+      },
     ],
   },
   {
-    title: 'Answers',
+    title: 'Words and answers',
     credits: [
       {
         name: 'WordNet 3.1',
