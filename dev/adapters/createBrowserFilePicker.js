@@ -39,5 +39,10 @@ export function createBrowserFilePicker(fileSystem) {
     }
   }
 
-  return { pickFile, copyPickedFile };
+  async function discardPickedFile({ uri }) {
+    filesByUri.delete(uri);
+    URL.revokeObjectURL(uri);
+  }
+
+  return { pickFile, copyPickedFile, discardPickedFile };
 }

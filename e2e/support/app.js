@@ -7,7 +7,11 @@ export function tapButton(scope, name) {
 }
 
 async function waitForLaunch(page) {
-  await page.getByRole('button').first().waitFor();
+  await page
+    .getByRole('button')
+    .or(page.getByRole('heading'))
+    .first()
+    .waitFor();
   await page.evaluate(() => document.fonts.ready);
 }
 
