@@ -2,26 +2,24 @@ import { restartApp } from './app';
 
 /** Runs in the browser. Puts `entries` into an object store of dev/adapters/, and returns its keys. */
 async function accessObjectStore({ storeName, entries = [] }) {
-  function waitForResult(request) {
-    return new Promise((resolve, reject) => {
-      request.onsuccess = () => resolve(request.result);
-      request.onerror = () => reject(request.error);
-    });
-  }
-
-  const database = await waitForResult(
-    indexedDB.open(`quillback-${storeName}`),
+  const openRequest = indexedDB.open(`quillback-${storeName}`);
+  openRequest.addEventListener('upgradeneeded', () =>
+    openRequest.result.createObjectStore(storeName),
   );
-  const store = database
-    .transaction(storeName, 'readwrite')
-    .objectStore(storeName);
+  await new Promise(resolve =>
+    openRequest.addEventListener('success', resolve),
+  );
+
+  const transaction = openRequest.result.transaction(storeName, 'readwrite');
+  const store = transaction.objectStore(storeName);
   for (const [key, value] of entries) {
     store.put(storeName === 'files' ? [new Blob([value])] : value, key);
   }
-  // This transaction starts once the previous one has committed.
-  return waitForResult(
-    database.transaction(storeName).objectStore(storeName).getAllKeys(),
+  const keysRequest = store.getAllKeys();
+  await new Promise(resolve =>
+    transaction.addEventListener('complete', resolve),
   );
+  return keysRequest.result;
 }
 
 export function readStoredKeys(page) {

@@ -1,13 +1,10 @@
+import { getMedian } from '../../src/ink/sequences';
+
 /** Returns the time in milliseconds that `run`, which may be async, takes. */
 export async function measureDuration(run) {
   const startTime = performance.now();
   await run();
   return performance.now() - startTime;
-}
-
-export function getMedian(values) {
-  const sortedValues = [...values].sort((a, b) => a - b);
-  return sortedValues[Math.floor(sortedValues.length / 2)];
 }
 
 /**

@@ -4,12 +4,14 @@ export function createFakeFilePicker(fileSystem, pickedFiles) {
   const bytesByUri = new Map();
 
   return {
+    bytesByUri,
+
     async pickFile() {
       if (remainingFiles.length === 0) {
         return null;
       }
       const { name, bytes, byteLength = bytes.length } = remainingFiles.shift();
-      const uri = `content://picked/${bytesByUri.size}`;
+      const uri = `content://picked/${remainingFiles.length}`;
       bytesByUri.set(uri, bytes);
       return { uri, name, byteLength };
     },
@@ -18,6 +20,10 @@ export function createFakeFilePicker(fileSystem, pickedFiles) {
       onProgress(0.5);
       await fileSystem.writeFile(destinationPath, bytesByUri.get(uri));
       onProgress(1);
+    },
+
+    async discardPickedFile({ uri }) {
+      bytesByUri.delete(uri);
     },
   };
 }

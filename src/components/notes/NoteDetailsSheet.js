@@ -45,10 +45,13 @@ export function NoteDetailsSheet({ note, onDelete, onClose }) {
       <Text selectable style={styles.answer}>
         {note.answerText}
       </Text>
-      <Text style={styles.details}>
-        Answered by {ANSWER_SOURCE_LABELS[note.source]}
-      </Text>
-      {note.source === 'weather' && <WeatherCredit />}
+      {note.source === 'weather' ? (
+        <WeatherCredit style={styles.credit} />
+      ) : (
+        <Text style={styles.details}>
+          Answered by {ANSWER_SOURCE_LABELS[note.source]}
+        </Text>
+      )}
       <View style={styles.actions}>
         <Button
           variant="plain"
@@ -75,6 +78,8 @@ function createStyles(colors) {
     title: { ...TYPOGRAPHY.rowTitle, color: colors.text },
     details: { ...TYPOGRAPHY.subtitle, color: colors.textMuted },
     answer: { ...TYPOGRAPHY.body, color: colors.text },
+    // The link's touch target already holds the space around its text.
+    credit: { marginVertical: -GAP },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginTop: 4 },
     action: { flexGrow: 1 },
   });

@@ -128,7 +128,6 @@ export function NoteList({ documentId, onShowPage }) {
 
 const styles = StyleSheet.create({
   search: { marginTop: 14, marginBottom: 4, marginHorizontal: 14 },
-  // Rows have margins, because a gap would shift the list's estimated offsets.
-  list: { paddingHorizontal: 14 },
-  day: { marginTop: 6, marginBottom: 10 },
+  list: { gap: 10, paddingHorizontal: 14 },
+  day: { marginTop: 6 },
 });

@@ -30,48 +30,45 @@ export const NoteRow = memo(function NoteRow({
   }
 
   return (
-    <View style={styles.row}>
-      <SwipeToDelete onDelete={() => onDelete(note)}>
-        <Card style={styles.card}>
-          <Touchable
-            onPress={pageLabel ? () => onShowPage(note) : showDetails}
-            onLongPress={showDetails}
-            style={styles.content}
-          >
-            <View style={styles.header}>
-              <Icon size={14} color={colors.accentStrong} />
-              <Text
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                style={styles.kind}
-              >
-                {label}
-              </Text>
-              {pageLabel && <Badge tone="neutral" label={pageLabel} />}
-            </View>
-            <Text numberOfLines={2} style={styles.title}>
-              {getNoteTitle(note)}
+    <SwipeToDelete onDelete={() => onDelete(note)}>
+      <Card style={styles.card}>
+        <Touchable
+          onPress={pageLabel ? () => onShowPage(note) : showDetails}
+          onLongPress={showDetails}
+          style={styles.content}
+        >
+          <View style={styles.header}>
+            <Icon size={14} color={colors.accentStrong} />
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.kind}
+            >
+              {label}
             </Text>
-            <Text numberOfLines={2} style={styles.answer}>
-              {note.answerText.replace(/\s+/g, ' ')}
-            </Text>
-          </Touchable>
-          {note.source === 'weather' && <WeatherCredit style={styles.credit} />}
-          <IconButton
-            icon={Ellipsis}
-            label="Note details"
-            onPress={showDetails}
-            style={styles.detailsButton}
-          />
-        </Card>
-      </SwipeToDelete>
-    </View>
+            {pageLabel && <Badge tone="neutral" label={pageLabel} />}
+          </View>
+          <Text numberOfLines={2} style={styles.title}>
+            {getNoteTitle(note)}
+          </Text>
+          <Text numberOfLines={2} style={styles.answer}>
+            {note.answerText.replace(/\s+/g, ' ')}
+          </Text>
+        </Touchable>
+        {note.source === 'weather' && <WeatherCredit style={styles.credit} />}
+        <IconButton
+          icon={Ellipsis}
+          label="Note details"
+          onPress={showDetails}
+          style={styles.detailsButton}
+        />
+      </Card>
+    </SwipeToDelete>
   );
 });
 
 function createStyles(colors) {
   return StyleSheet.create({
-    row: { marginBottom: 10 },
     card: { padding: 0 },
     content: { gap: 4, paddingVertical: 13, paddingHorizontal: 14 },
     header: {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useDialog } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
-import { useStores } from '../../context/StoresContext';
+import { useDocumentsStore } from '../../context/StoresContext';
 import { useToast } from '../../context/ToastContext';
 import { getImportErrorText } from './libraryTexts';
 
@@ -11,7 +11,7 @@ const SAMPLE_FILE_NAME = 'How leaves catch light.pdf';
 /** `activeImport` is { fileName, progress } while a file is copied and checked, or null. */
 export function useDocumentImport() {
   const { assetReader, filePicker, fileSystem } = useServices();
-  const stores = useStores();
+  const importDocument = useDocumentsStore(state => state.importDocument);
   const { showDialog } = useDialog();
   const { showToast } = useToast();
   const [activeImport, setActiveImport] = useState(null);
@@ -22,46 +22,45 @@ export function useDocumentImport() {
     setActiveImport(current => current && { ...current, progress });
   }
 
-  async function pickSource() {
+  async function importFile(source) {
+    setActiveImport({ fileName: source.fileName, progress: 0 });
+    const { id, title } = await importDocument(source);
+    setLastImportedId(id);
+    showToast({ tone: 'success', title: `Imported “${title}”` });
+  }
+
+  async function importPickedFile() {
     const file = await filePicker.pickFile('pdf');
-    return (
-      file && {
+    if (file) {
+      await importFile({
         fileName: file.name,
         byteLength: file.byteLength,
         copyFile: path =>
           filePicker.copyPickedFile(file, path, { onProgress: reportProgress }),
-      }
-    );
+      }).finally(() => filePicker.discardPickedFile(file));
+    }
   }
 
-  async function readSampleSource() {
+  async function importSample() {
     const bytes = await assetReader.readAsset(SAMPLE_ASSET_NAME);
-    return {
+    await importFile({
       fileName: SAMPLE_FILE_NAME,
       byteLength: bytes.length,
       async copyFile(path) {
         await fileSystem.writeFile(path, bytes);
         reportProgress(1);
       },
-    };
+    });
   }
 
-  /** `getSource` resolves to the argument of importDocument, or to null when cancelled. */
-  async function runImport(getSource) {
+  /** Runs one import at a time, and tells the user why it failed. */
+  async function runImport(performImport) {
     if (isImportingRef.current) {
       return;
     }
     isImportingRef.current = true;
     try {
-      const source = await getSource();
-      if (source) {
-        setActiveImport({ fileName: source.fileName, progress: 0 });
-        const { id, title } = await stores.documents
-          .getState()
-          .importDocument(source);
-        setLastImportedId(id);
-        showToast({ tone: 'success', title: `Imported “${title}”` });
-      }
+      await performImport();
     } catch (error) {
       showDialog({ ...getImportErrorText(error), cancelLabel: null });
     }
@@ -72,7 +71,7 @@ export function useDocumentImport() {
   return {
     activeImport,
     lastImportedId,
-    importPickedFile: () => runImport(pickSource),
-    importSample: () => runImport(readSampleSource),
+    importPickedFile: () => runImport(importPickedFile),
+    importSample: () => runImport(importSample),
   };
 }
