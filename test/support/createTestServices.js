@@ -9,6 +9,7 @@ import { createFakeFileSystem } from '../fakes/createFakeFileSystem';
 import { createFakeKeyValueStore } from '../fakes/createFakeKeyValueStore';
 import { createFakePermissions } from '../fakes/createFakePermissions';
 import { createFakeWeatherSource } from '../fakes/createFakeWeatherSource';
+import { FakePdfPageView } from '../fakes/FakePdfPageView';
 
 /** Returns the app's own services over an in-memory device. `overrides` replace any. */
 export function createTestServices(overrides) {
@@ -31,6 +32,7 @@ export function createTestServices(overrides) {
     dictation: createFakeDictation(),
     systemModel: createFakeSystemModel(),
     modelFileRuntime: createFakeModelFileRuntime(fileSystem),
+    PdfPageView: FakePdfPageView,
     ...overrides,
   });
 }
