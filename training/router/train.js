@@ -3,6 +3,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { readJsonLines } from '../../scripts/support/jsonLines';
+import { createDictionaryRows } from './dictionaryRows';
 import { fitModel } from './fitModel';
 import { createTemplateRows } from './templateRows';
 
@@ -20,6 +21,7 @@ if (!dataDirectory) {
 const rows = [
   ...readJsonLines(path.join(dataDirectory, 'text/routing-train.jsonl')),
   ...createTemplateRows(),
+  ...createDictionaryRows(),
 ];
 const model = fitModel(rows, SEED);
 writeFileSync(MODEL_PATH, `${JSON.stringify(model)}\n`);

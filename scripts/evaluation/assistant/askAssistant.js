@@ -3,7 +3,7 @@ import { MAX_ANSWER_LENGTH } from '../../../src/constants/answerLengths';
 import { createAssistant } from '../../../src/services/assistant/createAssistant';
 import { nodeAssetReader } from '../../support/assetFiles';
 
-const assistant = createAssistant({
+export const assistant = createAssistant({
   assetReader: nodeAssetReader,
   systemModel: createFakeSystemModel('unavailable'),
 });

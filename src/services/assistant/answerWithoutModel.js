@@ -54,7 +54,7 @@ export async function answerWithoutModel(dictionary, request) {
     );
   }
   if (request.kind === 'passage') {
-    return createAnswer(await explainPassage(dictionary, request), 'reference');
+    return explainPassage(dictionary, request);
   }
   return answerQuestion(dictionary, request);
 }

@@ -1,3 +1,4 @@
+import { MAX_ANSWER_LENGTH } from '../../constants/answerLengths';
 import { ServiceError, throwIfAborted } from '../errors';
 import { answerWithoutModel } from './answerWithoutModel';
 import { answerCalculation } from './calculator/answerCalculation';
@@ -7,6 +8,12 @@ import { answerClockQuestion } from './reference/fixedReplies';
 import { resolveRequest } from './resolveRequest';
 import { fitText } from './text/fitText';
 import { normalizeQuestion } from './text/normalizeQuestion';
+
+const WARM_UP_REQUEST = {
+  kind: 'question',
+  questionText: 'what is a quill',
+  maxLength: MAX_ANSWER_LENGTH,
+};
 
 /** Answers what a language model would get wrong: sums, units and the clock. */
 function answerExactly({ kind, questionText }) {
@@ -69,9 +76,15 @@ export function createAssistant(deviceServices) {
     throw attempt.error ?? createAbstentionError(request);
   }
 
+  /** Opens the dictionary and compiles the patterns, so that the first answer is as fast as any. */
+  async function load() {
+    answerExactly(WARM_UP_REQUEST);
+    await answerWithoutModel(dictionary, WARM_UP_REQUEST);
+  }
+
   return {
     answer,
-    load: dictionary.loadHeader,
+    load,
     isSystemModelAvailable: languageModels.isSystemModelAvailable,
     validateModelFile: languageModels.validateModelFile,
     releaseMemory: languageModels.releaseMemory,

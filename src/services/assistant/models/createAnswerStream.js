@@ -51,7 +51,11 @@ export function createAnswerStream({ maxLength, onText }) {
     if (isFull || text === '') {
       return;
     }
-    if (isTruncated || text.length > maxLength) {
+    if (
+      isTruncated ||
+      text.length > maxLength ||
+      !text.startsWith(writtenText)
+    ) {
       writeTruncatedText(text);
     } else {
       writeText(text);

@@ -1,5 +1,7 @@
 import { applyReplacements } from '../text/words';
 
+const LINK_PATTERN = /!?\[([^\]\n]{0,80})\]\([^)\s]*\)/g;
+
 /**
  * Each marker is removed on its own, without its partner, so that a word reads
  * the same before and after the rest of the answer arrives.
@@ -12,7 +14,7 @@ const REPLACEMENTS = [
   [/^ *(?:```.*|[-*_=|: ]{3,})$/gm, ''],
   [/^ *(?:#{1,6}|>)(?: +|$)/gm, ''],
   [/^ *[*+•](?= |$)/gm, '-'],
-  [/!?\[([^\]\n]*)\]\([^)\s]*\)/g, '$1'],
+  [LINK_PATTERN, '$1'],
   // Emphasis, but not "2*3", "a * b" or "snake_case".
   [/(^|[\s("“])(?:\*{1,3}|_{1,2})(?=[^\s*_])/g, '$1'],
   [/([^\s*_])(?:\*{1,3}|_{1,2})(?=$|[\s.,;:!?)"”'’-])/g, '$1'],
@@ -27,6 +29,9 @@ const REPLACEMENTS = [
 /** The last word, which may still grow, and a link whose address has not arrived. */
 const UNSETTLED_TAIL_PATTERN = /(?:\S*\[[^\]\n]{0,80}(?:\]\S*)?|\S*)$/;
 
+/** Last words that are only markers: what follows decides whether they are Markdown. */
+const TRAILING_MARKERS_PATTERN = /(?:^|\s)[-*_=|:#>\s]*$/;
+
 /** Converts a model's whole output to plain text. */
 export function convertToPlainText(output) {
   return applyReplacements(output, REPLACEMENTS).trim();
@@ -38,7 +43,11 @@ export function convertSettledText(partialOutput) {
   const [, settledText = '', tail] = partialOutput.match(
     /^([^]*[。！？，、])?([^]*)$/,
   );
-  return convertToPlainText(
-    settledText + tail.replace(UNSETTLED_TAIL_PATTERN, ''),
+  const settledOutput =
+    settledText +
+    tail.replace(LINK_PATTERN, '$1').replace(UNSETTLED_TAIL_PATTERN, '');
+  return convertToPlainText(settledOutput).replace(
+    TRAILING_MARKERS_PATTERN,
+    '',
   );
 }

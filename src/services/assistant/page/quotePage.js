@@ -1,10 +1,13 @@
 import { fitText } from '../text/fitText';
 import { splitSentences } from '../text/sentences';
-import { extractTerms } from '../text/terms';
+import { extractDistinctTerms, extractTerms } from '../text/terms';
 import { rankSentences } from './rankSentences';
 
 /** A runner-up with this fraction of the best score is as likely right, so both are quoted. */
 const MIN_TIE_RATIO = 0.8;
+
+/** Terms that a related sentence shares with a passage, and also that each has alone. */
+const MIN_RELATED_TERM_COUNT = 2;
 
 /** Captures the subject of "Osmosis is the…", or of "…is called osmosis." */
 const DEFINING_PATTERNS = [
@@ -12,12 +15,13 @@ const DEFINING_PATTERNS = [
   /\b(?:called|known as|termed) ([^.,;:(]+)/,
 ];
 
-function formatQuotation(text) {
-  return `The page says: “${text}”`;
+function formatQuotation(text, introduction = 'The page says') {
+  return `${introduction}: “${text}”`;
 }
 
-function quoteText(text, maxLength) {
-  return formatQuotation(fitText(text, maxLength - formatQuotation('').length));
+function quoteText(text, maxLength, introduction) {
+  const frameLength = formatQuotation('', introduction).length;
+  return formatQuotation(fitText(text, maxLength - frameLength), introduction);
 }
 
 function joinInPageOrder(sentences) {
@@ -53,4 +57,25 @@ export function quoteDefinition(subject, { pageText, maxLength }) {
     }),
   );
   return subjectTerms && definition ? quoteText(definition, maxLength) : null;
+}
+
+/** Quotes the other sentence of the page that is closest to the passage, or returns null. */
+export function quoteRelatedSentence({ passageText, pageText, maxLength }) {
+  const passageTerms = extractDistinctTerms(passageText);
+  const related = rankSentences(pageText, passageText).find(({ text }) => {
+    const terms = extractDistinctTerms(text);
+    const sharedCount = terms.filter(term =>
+      passageTerms.includes(term),
+    ).length;
+    return (
+      Math.min(
+        sharedCount,
+        terms.length - sharedCount,
+        passageTerms.length - sharedCount,
+      ) >= MIN_RELATED_TERM_COUNT
+    );
+  });
+  return related
+    ? quoteText(related.text, maxLength, 'The page also says')
+    : null;
 }

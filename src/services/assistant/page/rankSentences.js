@@ -20,6 +20,8 @@ const ANSWER_TYPE_FACTOR = 1.5;
 /** This many matched terms in one sentence are no accident, however long the question. */
 const SUFFICIENT_TERM_COUNT = 4;
 
+const MAX_HEADING_LENGTH = 80;
+
 /** [question pattern, pattern of a sentence that can answer it]. */
 const ANSWER_TYPES = [
   [
@@ -45,6 +47,17 @@ function coversQuestion(result, predecessor, termCount) {
     matchedTerms.size > termCount / 2 ||
     result.queryTerms.length >= SUFFICIENT_TERM_COUNT
   );
+}
+
+function getScoreFactor(text, { queryTerms }, answerPattern) {
+  // A heading that only repeats the question says nothing, but its successor may.
+  if (
+    text.length <= MAX_HEADING_LENGTH &&
+    extractDistinctTerms(text).length <= queryTerms.length
+  ) {
+    return 0;
+  }
+  return answerPattern?.test(text) ? ANSWER_TYPE_FACTOR : 1;
 }
 
 /**
@@ -75,12 +88,13 @@ export function rankSentences(pageText, questionText) {
     .map((text, index) => {
       const result = getResult(index);
       const predecessor = getResult(index - 1);
-      const factor = answerPattern?.test(text) ? ANSWER_TYPE_FACTOR : 1;
+      const factor = getScoreFactor(text, result, answerPattern);
       return {
         index,
         text,
         score: factor * (result.score + PREDECESSOR_WEIGHT * predecessor.score),
         canAnswer:
+          factor > 0 &&
           (answerPattern?.test(text) ?? true) &&
           coversQuestion(result, predecessor, terms.length),
       };

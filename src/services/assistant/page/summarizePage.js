@@ -19,6 +19,9 @@ const CITATION_PATTERN =
 const THESIS_PATTERN =
   /\b(?:this (?:paper|chapter|section|article|report|study|work)|in (?:summary|conclusion|short)|we (?:propose|show|present|introduce|find|found|conclude|demonstrate))/i;
 
+const BOILERPLATE_PATTERN =
+  /©|all rights reserved|^permission to |^to copy otherwise|downloaded from/i;
+
 function createCandidates(pageText) {
   const sentences = [
     ...new Set(splitSentences(pageText.replace(CITATION_PATTERN, ''))),
@@ -27,7 +30,10 @@ function createCandidates(pageText) {
       text,
       terms: extractDistinctTerms(text).filter(term => /^\D.{2}/.test(term)),
     }))
-    .filter(({ terms }) => terms.length >= MIN_TERM_COUNT);
+    .filter(
+      ({ text, terms }) =>
+        terms.length >= MIN_TERM_COUNT && !BOILERPLATE_PATTERN.test(text),
+    );
   const proseSentences = sentences.filter(
     ({ text }) => SENTENCE_END_PATTERN.test(text) && !/^[a-z]+ /.test(text),
   );
@@ -89,5 +95,6 @@ export function summarizePage(pageText, maxLength) {
     .filter(sentence => selection.includes(sentence))
     .map(({ text }) => text + (SENTENCE_END_PATTERN.test(text) ? ' ' : '\n'))
     .join('')
+    .replaceAll(' • ', '\n• ')
     .trimEnd();
 }

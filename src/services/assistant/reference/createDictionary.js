@@ -65,5 +65,5 @@ export function createDictionary({ assetReader }) {
     return record && unpackSense(record);
   }
 
-  return { loadHeader, findHeadword, findFact, findPhrase };
+  return { findHeadword, findFact, findPhrase };
 }

@@ -34,6 +34,10 @@ const CLASS_BY_WORD = new Map(
   ),
 );
 
+export function getWordClass(word) {
+  return CLASS_BY_WORD.get(word);
+}
+
 function getBigrams(tokens) {
   return ['^', ...tokens].map(
     (token, index) => `${token} ${tokens[index] ?? '$'}`,
@@ -50,7 +54,7 @@ function getUnorderedPairs(tokens) {
 export function extractFeatures(text) {
   const words = splitWords(text);
   const stems = words.map(word => stem(word));
-  const classNames = words.map(word => CLASS_BY_WORD.get(word));
+  const classNames = words.map(getWordClass);
   const distinctClassNames = [...new Set(classNames.filter(Boolean))];
   return [
     ...new Set([

@@ -36,11 +36,12 @@ export function fitText(text, maxLength) {
   return `${head.slice(0, -1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
-/** Fits `text` to `maxLength`, then appends each of `additions` that fits whole. */
+/** Appends to `text` each of `additions` that fits whole. A `text` that is too long is cut. */
 export function appendFittingTexts(text, additions, maxLength) {
-  return additions.reduce(
+  const fullText = additions.reduce(
     (result, addition) =>
       result.length + addition.length <= maxLength ? result + addition : result,
-    fitText(text, maxLength),
+    text,
   );
+  return fitText(fullText, maxLength);
 }

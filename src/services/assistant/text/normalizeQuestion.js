@@ -4,7 +4,7 @@ const REPLACEMENTS = [
   [/[‘’`]/g, "'"],
   [/[“”"]/g, ''],
   // An exclamation mark after a number is a factorial, not punctuation.
-  [/(?:[\s?.,:=]|(?<![\d)]\s?)!)+$/, ''],
+  [/(?:[\s?.,:=]|(?<![\d)]\s?)!){1,20}$/, ''],
   [/\b(what|who|where|when|how)'?s\b/g, '$1 is'],
   [/^(?:(?:hi|hello|hey|ok|okay|so),? )(?=wh|how|can|could|please)/, ''],
   [/\bww ?(1|2|ii?)\b/, 'world war $1'],
