@@ -53,7 +53,12 @@ test('a document lists only its own notes, and a tap turns to the page', async (
   });
   session.actions.addNote(buildNote());
   session.actions.addNote(
-    buildNote({ documentId: id, page: 3, kind: 'summary' }),
+    buildNote({
+      documentId: id,
+      page: 3,
+      kind: 'summary',
+      questionText: 'Summary of page 3',
+    }),
   );
   await openApp(page);
   await seedStoredData(page, session);

@@ -1,23 +1,52 @@
 import { useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { loadPdfjs } from '../../src/services/pdf/libraries';
 import { openPdfFile } from '../../src/services/pdf/pdfFile';
-
-/** Drawing, unlike text extraction, needs fonts and the image decoders. */
-const RENDERING_OPTIONS = {
-  BinaryDataFactory: undefined,
-  cMapUrl: '/cmaps/',
-  standardFontDataUrl: '/standard_fonts/',
-  wasmUrl: '/wasm/',
-  disableFontFace: false,
-  useWasm: true,
-};
 
 /** A file stays open this long after its last view, so that the next page reuses it. */
 const CLOSE_DELAY_MS = 2000;
 
+/**
+ * pdf.js keeps the settings of its image decoders per thread, and the app turns
+ * them off on its own. So pages are decoded on another thread, as on a phone.
+ */
+async function createWorker() {
+  const { PDFWorker, VerbosityLevel } = await loadPdfjs();
+  const { default: workerUrl } =
+    await import('pdfjs-dist/legacy/build/pdf.worker.min.mjs?url');
+  return new PDFWorker({
+    port: new Worker(workerUrl, { type: 'module' }),
+    verbosity: VerbosityLevel.ERRORS,
+  });
+}
+
+/** Drawing, unlike text extraction, needs fonts and the image decoders. */
+function createRenderingOptions(worker) {
+  const { origin } = window.location;
+  return {
+    worker,
+    useWorkerFetch: true,
+    useWasm: true,
+    disableFontFace: false,
+    cMapUrl: `${origin}/cmaps/`,
+    standardFontDataUrl: `${origin}/standard_fonts/`,
+    wasmUrl: `${origin}/wasm/`,
+  };
+}
+
 /** Returns `acquireFile(path)`, which shares one open file between its callers. */
 function createFileCache(services) {
   const entries = new Map();
+  let workerPromise = null;
+
+  async function openFile(path) {
+    workerPromise ??= createWorker();
+    return openPdfFile(
+      services,
+      path,
+      createRenderingOptions(await workerPromise),
+    );
+  }
 
   async function releaseFile(path) {
     const entry = entries.get(path);
@@ -31,8 +60,7 @@ function createFileCache(services) {
 
   return function acquireFile(path) {
     if (!entries.has(path)) {
-      const filePromise = openPdfFile(services, path, RENDERING_OPTIONS);
-      entries.set(path, { filePromise, referenceCount: 0 });
+      entries.set(path, { filePromise: openFile(path), referenceCount: 0 });
     }
     const entry = entries.get(path);
     entry.referenceCount++;

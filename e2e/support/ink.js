@@ -4,6 +4,9 @@ import {
   buildTextPolylines,
 } from '../../test/builders/inkBuilder';
 
+/** Fingers that rest this long before they lift give the page no momentum. */
+const PINCH_REST_MS = 200;
+
 const sessionByPage = new WeakMap();
 
 /** Chromium tracks touches per DevTools session, so a page keeps one. */
@@ -78,6 +81,7 @@ export async function pinchPage(page, { from, to = from, scaleRatio = 1 }) {
     const type = index === 0 ? 'touchStart' : 'touchMove';
     await sendTouch(page, type, [leftPoint, rightPoints[index]]);
   }
+  await page.waitForTimeout(PINCH_REST_MS);
   await sendTouch(page, 'touchEnd', []);
 }
 
@@ -112,4 +116,9 @@ export function countVisibleStrokes(page, surface) {
       paths =>
         paths.flatMap(path => path.getAttribute('d').match(/M/g) ?? []).length,
     );
+}
+
+/** Returns the box in the window of the saved strokes, which must have one colour. */
+export function measureSavedInk(page, surface) {
+  return getCanvas(page, surface).getByTestId('saved-strokes').boundingBox();
 }

@@ -3,6 +3,9 @@ import { useDialog } from '../context/DialogContext';
 import { useStorageStatusStore, useStores } from '../context/StoresContext';
 import { useToast } from '../context/ToastContext';
 
+/** The warning is repeated, since quitting would lose all that is written meanwhile. */
+const REMINDER_INTERVAL_MS = 30000;
+
 const SAVE_FAILED_TOAST = {
   tone: 'danger',
   title: 'Your latest changes aren’t saved yet',
@@ -24,20 +27,27 @@ export function useStorageNotices() {
   const { storageStatus } = useStores();
   const { showToast } = useToast();
   const { showDialog } = useDialog();
+  const isSaveFailing = useStorageStatusStore(state => state.isSaveFailing);
   const hasUnreadableKeys = useStorageStatusStore(
     ({ unreadableKeys }) => unreadableKeys.length > 0,
   );
 
   useEffect(() => {
-    if (storageStatus.getState().isSaveFailing) {
-      showToast(SAVE_FAILED_TOAST);
+    if (!isSaveFailing) {
+      return undefined;
     }
-    return storageStatus.subscribe(({ isSaveFailing }, previousState) => {
-      if (isSaveFailing !== previousState.isSaveFailing) {
-        showToast(isSaveFailing ? SAVE_FAILED_TOAST : SAVE_RECOVERED_TOAST);
+    showToast(SAVE_FAILED_TOAST);
+    const timer = setInterval(
+      () => showToast(SAVE_FAILED_TOAST),
+      REMINDER_INTERVAL_MS,
+    );
+    return () => {
+      clearInterval(timer);
+      if (!storageStatus.getState().isSaveFailing) {
+        showToast(SAVE_RECOVERED_TOAST);
       }
-    });
-  }, [showToast, storageStatus]);
+    };
+  }, [isSaveFailing, showToast, storageStatus]);
 
   useEffect(() => {
     if (hasUnreadableKeys) {

@@ -46,7 +46,7 @@ const MAX_MARK_DISTANCE = 160;
 const MARKER_SIZE = 13;
 
 /** Handwriting grows with a page that is larger than Letter, such as a slide. */
-function getPageScale({ width, height }) {
+export function getPageScale({ width, height }) {
   return Math.max(1, Math.min(width, height) / LETTER_WIDTH);
 }
 

@@ -18,6 +18,7 @@ const NOTE_FORMAT = {
   decode(note) {
     assertFieldTypes(note, {
       id: 'string',
+      questionText: 'string',
       answerText: 'string',
     });
     assertTimestamp(note.createdAt);

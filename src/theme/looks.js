@@ -55,7 +55,7 @@ export const PDF_COLORS = {
   page: '#FFFFFF',
   pageShadow: '0px 2px 10px #0F172A24',
   match: '#FACC1559',
-  selectedMatch: '#F9731666',
+  selectedMatch: '#FB923CB3',
   selection: '#1E88FF24',
   sample: '#F1F5F9',
   selectedSample: '#E0EEFE',

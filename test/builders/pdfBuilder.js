@@ -85,3 +85,19 @@ export function buildTextPdf(pageTexts) {
     })),
   });
 }
+
+/** Returns a Letter page whose content stream is `operators`, with `font` as /F1. */
+export function buildRawPdf(
+  operators,
+  font = { Subtype: 'Type1', BaseFont: 'Helvetica' },
+) {
+  return buildPdf({
+    editDocument(pdfDocument) {
+      const { context } = pdfDocument;
+      const { node } = pdfDocument.getPage(0);
+      const fontRef = context.register(context.obj({ Type: 'Font', ...font }));
+      node.setFontDictionary(PDFName.of('F1'), fontRef);
+      node.set(PDFName.Contents, context.register(context.stream(operators)));
+    },
+  });
+}

@@ -7,6 +7,7 @@ import { advanceTime, installFakeTimers } from '../support/fakeTimers';
 import { renderWithProviders } from '../support/renderWithProviders';
 import { pressButton } from '../support/userActions';
 
+const UNSAVED_TITLE = 'Your latest changes aren’t saved yet';
 const DAMAGED_TITLE = 'Some saved data is damaged';
 
 function StorageNotices() {
@@ -34,9 +35,16 @@ describe('on a full disk', () => {
   });
 
   test('the user is told that changes are unsaved', () => {
-    expect(
-      screen.getByText('Your latest changes aren’t saved yet'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(UNSAVED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('the warning is repeated while they stay unsaved', async () => {
+    await advanceTime(20000);
+    expect(screen.queryByText(UNSAVED_TITLE)).not.toBeOnTheScreen();
+
+    await advanceTime(10000);
+
+    expect(screen.getByText(UNSAVED_TITLE)).toBeOnTheScreen();
   });
 
   test('the user is told once they are saved', async () => {

@@ -5,7 +5,8 @@ import {
   getDistance,
 } from '../../../src/ink/geometry';
 import { getCorners } from '../../../src/services/pdf/matrix';
-import { buildLinePoints, buildLoopPoints } from '../../support/markPaths';
+import { buildLinePoints } from '../../../test/builders/inkBuilder';
+import { buildLoopPoints } from '../../../test/builders/markBuilder';
 import { extractText, findPixels, getProblemLevel } from './judges';
 
 const MAX_INK_ERROR = 1;

@@ -1,6 +1,7 @@
 import { detectMark } from '../../../src/ink/marks';
 import { getMedian } from '../../../src/ink/sequences';
-import { buildLinePoints, buildLoopPoints } from '../../support/markPaths';
+import { buildLinePoints } from '../../../test/builders/inkBuilder';
+import { addTremor, buildLoopPoints } from '../../../test/builders/markBuilder';
 
 /** The manifest has Hebrew and Arabic lines in visual order, so they are left out. */
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -9,6 +10,9 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const PADDING_X = 2;
 const PADDING_Y = 1;
 const TREMOR = 0.4;
+
+const CIRCLE_TURN_COUNT = 1.05;
+const UNDERLINE_POINT_COUNT = 60;
 
 function normalizeText(text) {
   return text.normalize('NFKC').replace(/\s/g, '');
@@ -38,12 +42,12 @@ export function listPassageCases(page) {
       const [top, bottom] = [yMin - PADDING_Y, yMax + PADDING_Y];
       const circlePoints = buildLoopPoints(
         { x: left, y: top, width: right - left, height: bottom - top },
-        { turnCount: 1.05, tremor: TREMOR },
+        CIRCLE_TURN_COUNT,
       );
       const underlinePoints = buildLinePoints(
         { x: left, y: bottom },
         { x: right, y: bottom },
-        { tremor: TREMOR },
+        UNDERLINE_POINT_COUNT,
       );
       return [
         { kind: 'circle', points: circlePoints, expectedText: text },
@@ -60,7 +64,10 @@ export async function checkPassage(
   const content = await reader
     .getPageContent(entry.page.pageNumber)
     .finally(reader.close);
-  const mark = detectMark({ tool: 'pen', width: 1.5, points }, content);
+  const mark = detectMark(
+    { tool: 'pen', width: 1.5, points: addTremor(points, TREMOR) },
+    content,
+  );
   const passageText = mark?.passageText ?? '';
   return normalizeText(passageText) === normalizeText(expectedText)
     ? null

@@ -10,10 +10,7 @@ export const NOTE_KINDS = {
   voice: { label: 'Voice', icon: Mic },
 };
 
-/** Returns what was asked: the question, the quoted passage, or the summarized page. */
-export function getNoteTitle({ kind, page, questionText, passageText }) {
-  if (kind === 'summary') {
-    return `Summary of page ${page}`;
-  }
+/** Returns what was asked: the question, or the quoted passage. */
+export function getNoteTitle({ kind, questionText, passageText }) {
   return kind === 'passage' ? `“${passageText}”` : questionText;
 }

@@ -8,8 +8,11 @@ export const MARGIN_RULE_GAP_RATIO = 0.4;
 const MARGIN_RULE_SHIFT_RATIO = 0.28;
 const MARGIN_RULE_OPACITY = 0.5;
 
+/** Markers use this look's digits in every look, because Paper's 1 is a bare line. */
+const MARKER_LOOK_ID = 'pocket';
+
 /** Diagonal of a marker's number, as a fraction of its circle's diameter. */
-const MARKER_NUMBER_RATIO = 0.66;
+const MARKER_NUMBER_RATIO = 0.6;
 const CIRCLE_SEGMENT_COUNT = 40;
 
 export function getAnswerBox({ originX, originY, width, height }) {
@@ -42,8 +45,13 @@ function createCircle(center, radius) {
   return { points, opacity: 1 };
 }
 
-function layoutMarker(text, box, lookId) {
-  const layout = layoutText(text, { lookId, x: 0, y: 0, width: Infinity });
+function layoutMarker(text, box) {
+  const layout = layoutText(text, {
+    lookId: MARKER_LOOK_ID,
+    x: 0,
+    y: 0,
+    width: Infinity,
+  });
   const inkBox = getBoundingBox(getGlyphPolylines(layout).flat());
   const diameter = Math.min(box.width, box.height);
   const ratio =
@@ -67,7 +75,7 @@ export function layoutAnswerInk(answerInk, lookId) {
   const { text, role, lineHeight } = answerInk;
   const box = getAnswerBox(answerInk);
   if (role === 'marker') {
-    return layoutMarker(text, box, lookId);
+    return layoutMarker(text, box);
   }
   const layout = layoutText(text, {
     lookId,

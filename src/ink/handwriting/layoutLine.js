@@ -1,9 +1,6 @@
 import { getGlyphShape } from './glyphShapes';
 import { isFullWidth } from './measureCharacters';
 
-/** Hebrew and Arabic. */
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
-
 function positionCharacters(characters) {
   let nextX = 0;
   return characters.map(character => {
@@ -14,18 +11,11 @@ function positionCharacters(characters) {
 }
 
 /**
- * The system shapes and orders only the text within one run, so a run is a
- * whole word, or a whole right-to-left phrase.
+ * The system spaces, joins and orders only the text within one run, so a run is a
+ * whole phrase. Full-width characters need none of that, and appear one by one.
  */
-function canExtendRun(run, character, gapText) {
-  if (gapText === '') {
-    return !isFullWidth(character);
-  }
-  return (
-    gapText === ' ' &&
-    RIGHT_TO_LEFT_PATTERN.test(run.text) &&
-    RIGHT_TO_LEFT_PATTERN.test(character.text)
-  );
+function canExtendRun(character, gapText) {
+  return (gapText === '' || gapText === ' ') && !isFullWidth(character);
 }
 
 function collectSystemRuns(positions, baselineY) {
@@ -38,7 +28,7 @@ function collectSystemRuns(positions, baselineY) {
       continue;
     }
     const run = runs.at(-1);
-    if (run && canExtendRun(run, character, gapText)) {
+    if (run && canExtendRun(character, gapText)) {
       run.text += gapText + text;
       run.width = x + advance - run.x;
     } else {

@@ -65,7 +65,6 @@ function Panes({ size, openDocument, search, pager }) {
         sheet={sheet}
         tool={tools.tool}
         focusedNote={focusedNote}
-        onDictationStart={() => showSurface('tablet')}
       />
     </>
   );

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../components/common/ListRow';
 import { Sheet } from '../../components/common/Sheet';
-import { RenameForm } from './RenameForm';
+import { RenameSheet } from './RenameSheet';
 
 export function DocumentOptionsSheet({ document, onDelete, onClose }) {
   const [isRenaming, setIsRenaming] = useState(false);
@@ -14,30 +14,25 @@ export function DocumentOptionsSheet({ document, onDelete, onClose }) {
     onDelete(document);
   }
 
+  if (isRenaming) {
+    return <RenameSheet document={document} onClose={onClose} />;
+  }
   return (
-    <Sheet
-      isOpen
-      title={isRenaming ? 'Rename document' : document.title}
-      onClose={onClose}
-    >
-      {isRenaming ? (
-        <RenameForm document={document} onRenamed={onClose} />
-      ) : (
-        <View>
-          <ListRow
-            icon={Pencil}
-            title="Rename"
-            onPress={() => setIsRenaming(true)}
-          />
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title="Delete"
-            hasDivider
-            onPress={closeAndDelete}
-          />
-        </View>
-      )}
+    <Sheet isOpen title={document.title} onClose={onClose}>
+      <View>
+        <ListRow
+          icon={Pencil}
+          title="Rename"
+          onPress={() => setIsRenaming(true)}
+        />
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title="Delete"
+          hasDivider
+          onPress={closeAndDelete}
+        />
+      </View>
     </Sheet>
   );
 }

@@ -12,6 +12,8 @@ const ANSWER_FORMAT = {
       text: 'string',
       originX: 'number',
       originY: 'number',
+      width: 'number',
+      height: 'number',
     });
     // An answer stored as queued or writing was cut off when the app quit.
     return answer.state === 'done' ? answer : { ...answer, state: 'failed' };

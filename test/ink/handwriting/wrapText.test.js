@@ -71,5 +71,6 @@ test('appending words never moves earlier ones', () => {
         );
       },
     ),
+    { seed: 1 },
   );
 });

@@ -113,6 +113,14 @@ describe('rename', () => {
     expect(getListedTitles()).toContain('Genetics');
   });
 
+  test('asks before discarding a typed title', async () => {
+    await typeText('Title', 'Genetics');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard the new title?')).toBeOnTheScreen();
+  });
+
   test('refuses a blank title', async () => {
     await typeText('Title', '  ');
 

@@ -10,26 +10,24 @@ import { ExportOptions } from './ExportOptions';
 import { ExportProgress } from './ExportProgress';
 import { useDocumentExport } from './useDocumentExport';
 
-/** Closing the sheet cancels an export that is running. */
+/** Closing unmounts the open sheet, which cancels an export that is running. */
 export function ExportSheet({ document, isOpen, onClose }) {
-  return (
-    <Sheet isOpen={isOpen} title="Export a copy" onClose={onClose}>
-      <ExportFileCard document={document} />
-      <ExportControls document={document} onShared={onClose} />
-    </Sheet>
-  );
+  return isOpen ? (
+    <OpenExportSheet document={document} onClose={onClose} />
+  ) : null;
 }
 
-function ExportControls({ document, onShared }) {
+function OpenExportSheet({ document, onClose }) {
   const [includesTabletPages, setIncludesTabletPages] = useState(true);
   const { progress, error, startExport, cancelExport } = useDocumentExport(
     document,
-    onShared,
+    onClose,
   );
   const isRunning = progress !== null;
 
   return (
-    <>
+    <Sheet isOpen title="Export a copy" onClose={onClose}>
+      <ExportFileCard document={document} />
       <View style={styles.status}>
         {isRunning && <ExportProgress progress={progress} />}
         {error && <ExportFailure error={error} />}
@@ -49,7 +47,7 @@ function ExportControls({ document, onShared }) {
           onPress={() => startExport({ includesTabletPages })}
         />
       )}
-    </>
+    </Sheet>
   );
 }
 

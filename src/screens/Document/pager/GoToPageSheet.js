@@ -6,17 +6,24 @@ import { GAP } from '../../../theme/metrics';
 import { OutlineRow } from './OutlineRow';
 import { PageNumberForm } from './PageNumberForm';
 
+/** The outline is read this long after the document opens, so that the sheet opens whole. */
+const OUTLINE_PRELOAD_DELAY_MS = 1000;
+
 /** An outline that cannot be read counts as none, since the page number still works. */
 function useOutline(reader) {
   const [outline, setOutline] = useState([]);
   useEffect(() => {
-    reader.getOutline().then(setOutline, () => setOutline([]));
+    const timeoutId = setTimeout(
+      () => reader?.getOutline().then(setOutline, () => setOutline([])),
+      OUTLINE_PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
   }, [reader]);
   return outline;
 }
 
-function PageChooser({ openDocument, onClose }) {
-  const { reader, pageNumber, goToPage } = openDocument;
+export function GoToPageSheet({ openDocument, isOpen, onClose }) {
+  const { document, reader, pageNumber, goToPage } = openDocument;
   const outline = useOutline(reader);
   const currentEntry = outline.findLast(
     entry => entry.pageNumber <= pageNumber,
@@ -28,46 +35,40 @@ function PageChooser({ openDocument, onClose }) {
   }
 
   return (
-    <FlatList
-      data={outline}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      ListHeaderComponent={
-        <>
-          <PageNumberForm
-            pageNumber={pageNumber}
-            pageCount={reader.pageCount}
-            onPreview={goToPage}
-            onSubmit={choosePage}
-          />
-          {outline.length > 0 && (
-            <SectionLabel tone="neutral" style={styles.label}>
-              Contents
-            </SectionLabel>
-          )}
-        </>
-      }
-      renderItem={({ item: entry }) => (
-        <OutlineRow
-          entry={entry}
-          isCurrent={entry === currentEntry}
-          onPress={() => choosePage(entry.pageNumber)}
-        />
-      )}
-    />
-  );
-}
-
-export function GoToPageSheet({ openDocument, isOpen, onClose }) {
-  return (
     <Sheet
       isOpen={isOpen}
       title="Go to page"
       isScrollable={false}
       onClose={onClose}
     >
-      <PageChooser openDocument={openDocument} onClose={onClose} />
+      <FlatList
+        data={outline}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        ListHeaderComponent={
+          <>
+            <PageNumberForm
+              pageNumber={pageNumber}
+              pageCount={document.pageCount}
+              onPreview={goToPage}
+              onSubmit={choosePage}
+            />
+            {outline.length > 0 && (
+              <SectionLabel tone="neutral" style={styles.label}>
+                Contents
+              </SectionLabel>
+            )}
+          </>
+        }
+        renderItem={({ item: entry }) => (
+          <OutlineRow
+            entry={entry}
+            isCurrent={entry === currentEntry}
+            onPress={() => choosePage(entry.pageNumber)}
+          />
+        )}
+      />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { PageLoadFailure } from '../../../components/tablet/PageLoadFailure';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useInkStore, useQuestionsStore } from '../../../context/StoresContext';
 import { findColumnBox } from '../../../ink/columns';
+import { getPageScale } from '../../../ink/marginPlacement';
 import { createPdfPageRef } from '../../../services/storage/pageRefs';
 import { selectInkPage } from '../../../stores/inkStore';
 import { getPageColors } from '../../../theme/looks';
@@ -79,7 +80,8 @@ export function PdfCanvas({
         pageRef={pageRef}
         viewport={viewport}
         tool={tools.tool}
-        {...tools.options}
+        color={tools.options?.color}
+        width={tools.options && tools.options.width * getPageScale(size)}
         pageColors={getPageColors(lookId, 'light')}
         reveals={reveals}
         background={

@@ -46,7 +46,9 @@ export function TabletHeader({
     <View
       style={[
         styles.frame,
+        layout.isTabletVisible && styles.divider,
         {
+          borderBottomColor: pageColors.rule,
           paddingLeft: left,
           paddingRight: right,
           backgroundColor: pageColors.page,
@@ -94,6 +96,7 @@ function createStyles(colors) {
   return StyleSheet.create({
     // Opaque, because the page scrolls under it.
     frame: { position: 'absolute', top: 0, width: '100%' },
+    divider: { borderBottomWidth: 1 },
     header: {
       flexDirection: 'row',
       alignItems: 'flex-end',

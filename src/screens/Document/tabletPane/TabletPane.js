@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabletControls } from '../../../components/tablet/TabletControls';
 import { TabletPage } from '../../../components/tablet/TabletPage';
@@ -9,18 +10,15 @@ import { GUTTER } from '../../../theme/metrics';
 import { TabletFrame } from './TabletFrame';
 import { TabletHeader } from './TabletHeader';
 
+/** How far the voice card reaches above the controls that it replaces. */
+const VOICE_CARD_OVERHANG = 155;
+
 /** The tablet pages of the current PDF page: a sheet over the PDF, or a column beside it. */
-export function TabletPane({
-  openDocument,
-  layout,
-  sheet,
-  tool,
-  focusedNote,
-  onDictationStart,
-}) {
+export function TabletPane({ openDocument, layout, sheet, tool, focusedNote }) {
   const { questionContext, askAboutPage } = openDocument;
   const { notebookRef } = questionContext;
   const { isTabletVisible, tabletInsets } = layout;
+  const { setPosition } = sheet;
   const isSummarizing = useQuestionsStore(
     state => selectActiveQuestion(state, notebookRef)?.kind === 'summary',
   );
@@ -33,10 +31,14 @@ export function TabletPane({
     askAboutPage({ kind: 'summary', questionText });
   }
 
-  function startDictation() {
-    onDictationStart();
-    dictation.startListening();
-  }
+  // The voice card would cover the spoken words on a half-open sheet.
+  useEffect(() => {
+    if (!dictation.isActive) {
+      return undefined;
+    }
+    setPosition('full');
+    return () => setPosition('half');
+  }, [dictation.isActive, setPosition]);
 
   return (
     <View style={[styles.column, { width: layout.tabletWidth }]}>
@@ -49,7 +51,7 @@ export function TabletPane({
             sheet={sheet}
             isSummarizing={isSummarizing}
             onSummarize={summarizePage}
-            onDictate={startDictation}
+            onDictate={dictation.startListening}
           />
         }
       >
@@ -58,7 +60,10 @@ export function TabletPane({
           mode="ask"
           tool={tool === 'eraser' ? 'eraser' : 'pen'}
           insets={tabletInsets}
-          hiddenHeight={layout.hiddenTabletHeight}
+          hiddenHeight={
+            layout.hiddenTabletHeight +
+            (dictation.isActive ? VOICE_CARD_OVERHANG : 0)
+          }
           dictationText={dictation.partialText}
           focusedNoteId={focusedNote?.id}
         />

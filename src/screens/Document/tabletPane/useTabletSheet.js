@@ -59,6 +59,7 @@ export function useTabletSheet({ layout, position, setPosition }) {
 
   return {
     position,
+    setPosition,
     rise,
     dragGesture,
     cyclePosition: () => setPosition(NEXT_POSITIONS[position]),

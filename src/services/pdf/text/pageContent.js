@@ -2,6 +2,7 @@ import { getBottom, mergeBoxes } from '../../../ink/geometry';
 import { getMedian, splitWhen } from '../../../ink/sequences';
 import { createRotationMatrix, transformBox } from '../matrix';
 import { splitIntoBlocks } from './blocks';
+import { joinDropCapitals } from './dropCapitals';
 import { extractFragments } from './fragments';
 import {
   collectCompounds,
@@ -94,7 +95,8 @@ function joinLines(lines) {
  */
 export function buildPageContent(textContent, viewport) {
   const size = { width: viewport.width, height: viewport.height };
-  const lines = buildLines(extractFragments(textContent, viewport), size);
+  const fragments = joinDropCapitals(extractFragments(textContent, viewport));
+  const lines = buildLines(fragments, size);
   const blockBoxes = [...new Set(lines.map(line => line.block))]
     .filter(block => !block.isRunningHead)
     .map(block => convertToPageBox(block.box, block.angle));
