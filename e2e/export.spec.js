@@ -7,6 +7,7 @@ import { setFreeSpace } from './support/export';
 import { expect, test } from './support/fixtures';
 import { drawStroke, mapPagePoints } from './support/ink';
 import { importAndOpenPdf } from './support/library';
+import { VIEWPORTS } from './support/viewports';
 
 const PAGE_TEXT = 'Light energy is stored as ATP and NADPH.';
 const CIRCLE_BOX = { x: 66, y: 82, width: 90, height: 30 };
@@ -14,11 +15,6 @@ const PAGE_WIDTH = 612;
 
 /** About one pixel of the page on a phone, in points. */
 const MAX_INK_ERROR = 2;
-
-const VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  tablet: { width: 1194, height: 834 },
-};
 
 async function openDocument(page) {
   const bytes = await buildTextPdf([PAGE_TEXT]);

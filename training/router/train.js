@@ -1,4 +1,4 @@
-// Usage: npm run script -- training/router/train.js DATA_DIRECTORY
+// Usage: npm run train:router -- DATA_DIRECTORY
 // Rewrites src/assets/routerModel.json. The same data always gives the same file.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';

@@ -10,11 +10,11 @@ const REPLACEMENTS = [
   // Reasoning, finished or not.
   [/<(think|thinking|thought)>[^]*?(?:<\/\1>|$)/g, ''],
   [/<\/think>|<\|[^<>\s]*\|>|<(?:end|start)_of_turn>/g, ''],
+  [LINK_PATTERN, '$1'],
   // Code fences, horizontal rules, headings and block quotations.
   [/^ *(?:```.*|[-*_=|: ]{3,})$/gm, ''],
   [/^ *(?:#{1,6}|>)(?: +|$)/gm, ''],
   [/^ *[*+•](?= |$)/gm, '-'],
-  [LINK_PATTERN, '$1'],
   // Emphasis, but not "2*3", "a * b" or "snake_case".
   [/(^|[\s("“])(?:\*{1,3}|_{1,2})(?=[^\s*_])/g, '$1'],
   [/([^\s*_])(?:\*{1,3}|_{1,2})(?=$|[\s.,;:!?)"”'’-])/g, '$1'],

@@ -20,6 +20,9 @@ const ANSWER_TYPE_FACTOR = 1.5;
 /** This many matched terms in one sentence are no accident, however long the question. */
 const SUFFICIENT_TERM_COUNT = 4;
 
+/** A sentence that repeats a whole question of this many terms answers it, even without a date or number. */
+const MIN_SPECIFIC_TERM_COUNT = 3;
+
 const MAX_HEADING_LENGTH = 80;
 
 /** [question pattern, pattern of a sentence that can answer it]. */
@@ -89,13 +92,16 @@ export function rankSentences(pageText, questionText) {
       const result = getResult(index);
       const predecessor = getResult(index - 1);
       const factor = getScoreFactor(text, result, answerPattern);
+      const hasEveryTerm =
+        result.queryTerms.length === terms.length &&
+        terms.length >= MIN_SPECIFIC_TERM_COUNT;
       return {
         index,
         text,
         score: factor * (result.score + PREDECESSOR_WEIGHT * predecessor.score),
         canAnswer:
           factor > 0 &&
-          (answerPattern?.test(text) ?? true) &&
+          (hasEveryTerm || (answerPattern?.test(text) ?? true)) &&
           coversQuestion(result, predecessor, terms.length),
       };
     })
