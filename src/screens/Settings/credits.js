@@ -1,3 +1,5 @@
+import tracedFonts from '../../assets/recognizer/tracedFonts.json';
+
 /** The makers of the fonts and data that the app uses, by section. */
 export const CREDIT_SECTIONS = [
   {
@@ -40,8 +42,7 @@ export const CREDIT_SECTIONS = [
       },
       {
         name: 'Handwriting fonts from Google Fonts',
-        makers:
-          'The authors of Allison, Annie Use Your Telescope, Architects Daughter, Bad Script, Caveat, Cedarville Cursive, Covered By Your Grace, Damion, Dancing Script, Gaegu, Gloria Hallelujah, Herr Von Muellerhoff, Homemade Apple, Indie Flower, Kalam, La Belle Aurore, Licorice, Liu Jian Mao Cao, Long Cang, Mansalva, Marck Script, Meow Script, Mr De Haviland, Ms Madi, Nanum Pen Script, Oooh Baby, Playwrite DE LA, Reenie Beanie, Sacramento, Schoolbell, Shadows Into Light, Swanky and Moo Moo, The Girl Next Door, Vibur and Whisper',
+        makers: `The authors of ${[...tracedFonts.cursive, ...tracedFonts.print].sort().join(', ')}`,
         license: 'SIL Open Font License or Apache 2.0',
       },
       {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../ink/sequences';
 import { summarizeReadings } from './combineReadings';
 import { extractFeatures } from './features/extractFeatures';
 import { normalizeLine } from './features/normalizeLine';
@@ -5,24 +6,31 @@ import { searchReadings } from './language/beamSearch';
 import { runNetwork } from './network/runNetwork';
 import { computeSoftmax } from './softmax';
 
-/** Writing scores about 0 per character. Ink that resembles no word scores far less. */
-const MIN_SCORE_PER_CHARACTER = -2.5;
+/** The mean drawing score of a line is the log-odds that it is not writing. */
+const MAX_DRAWING_SCORE = 0;
 
-function isLegible({ text, score }) {
-  return text !== '' && score / (text.length + 2) > MIN_SCORE_PER_CHARACTER;
+function isDrawing(frames) {
+  return (
+    sumBy(frames, frame => frame.drawingScore) / frames.length >
+    MAX_DRAWING_SCORE
+  );
 }
 
 /** Returns the { text, alternatives, isUncertain } of the paths of one line, or null for a drawing. */
 export async function readLine({ network, lexicon }, paths, yieldWhenDue) {
   const normalizedPaths = normalizeLine(paths);
   await yieldWhenDue();
-  const frames = await runNetwork(
-    network,
-    extractFeatures(normalizedPaths),
-    yieldWhenDue,
-  );
+  const features = [];
+  for (const pointFeatures of extractFeatures(normalizedPaths)) {
+    features.push(pointFeatures);
+    await yieldWhenDue();
+  }
+  const frames = await runNetwork(network, features, yieldWhenDue);
+  if (isDrawing(frames)) {
+    return null;
+  }
   const readings = await searchReadings(lexicon, frames, yieldWhenDue);
-  if (!isLegible(readings[0])) {
+  if (readings[0].text === '') {
     return null;
   }
   const probabilities = computeSoftmax(readings.map(({ score }) => score));

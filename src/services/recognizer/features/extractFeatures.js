@@ -1,12 +1,22 @@
-import { clamp, getBoundingBox, getDistance } from '../../../ink/geometry';
+// The weights are trained on these features, so any change here needs retraining.
+import { clamp, getDistance } from '../../../ink/geometry';
 import { interpolatePoint, resamplePath } from '../paths';
+import {
+  MAX_ABSOLUTE_Y,
+  OCCUPANCY_FEATURE_COUNT,
+  createOccupancySampler,
+} from './occupancyGrid';
 
+/** Distances between trajectory points, in units of a normalized line. */
 const PEN_DOWN_STEP = 0.55;
 const PEN_UP_STEP = 0.825;
-const CELL_SIZE = 0.45;
-const MARGIN_CELL_COUNT = 7;
-const ROW_COUNT = 40;
 
+const MAX_PEN_UP_OFFSET = 4;
+const MOTION_FEATURE_COUNT = 9;
+
+export const FEATURE_COUNT = MOTION_FEATURE_COUNT + OCCUPANCY_FEATURE_COUNT;
+
+/** Returns evenly spaced { x, y, penDown } points, with 2 to 5 on each move between strokes. */
 function sampleTrajectory(paths) {
   const points = [];
   for (const path of paths) {
@@ -15,10 +25,8 @@ function sampleTrajectory(paths) {
       ? clamp(Math.round(getDistance(liftPoint, path[0]) / PEN_UP_STEP), 2, 5)
       : 0;
     for (let index = 1; index <= penUpCount; index++) {
-      points.push({
-        ...interpolatePoint(liftPoint, path[0], index / penUpCount),
-        penDown: 0,
-      });
+      const { x, y } = interpolatePoint(liftPoint, path[0], index / penUpCount);
+      points.push({ x, y, penDown: 0 });
     }
     for (const { x, y } of resamplePath(path, PEN_DOWN_STEP).slice(1)) {
       points.push({ x, y, penDown: 1 });
@@ -27,63 +35,37 @@ function sampleTrajectory(paths) {
   return points;
 }
 
-function listCellOffsets(columnOffsets, rowOffsets) {
-  return columnOffsets.flatMap(column =>
-    rowOffsets.map(row => column * ROW_COUNT + row),
-  );
-}
-
-const BLUR_OFFSETS = listCellOffsets([-1, 0, 1], [-1, 0, 1]);
-const BLUR_WEIGHTS = [1, 2, 1, 2, 4, 2, 1, 2, 1];
-const SAMPLE_OFFSETS = listCellOffsets([-2, 0, 2], [-6, -4, -2, 0, 2, 4]);
-
-function computeOccupancy(points) {
-  const box = getBoundingBox(points);
-  const getCell = offset => Math.floor(offset / CELL_SIZE) + MARGIN_CELL_COUNT;
-  const cells = points.map(
-    ({ x, y }) => getCell(x - box.x) * ROW_COUNT + getCell(clamp(y, -5, 5) + 5),
-  );
-  const weights = new Uint32Array(
-    (getCell(box.width) + MARGIN_CELL_COUNT) * ROW_COUNT,
-  );
-  points.forEach(({ penDown }, pointIndex) => {
-    BLUR_OFFSETS.forEach((offset, index) => {
-      weights[cells[pointIndex] + offset] += penDown * BLUR_WEIGHTS[index];
-    });
-  });
-  return cells.map(cell =>
-    SAMPLE_OFFSETS.map(offset =>
-      Math.sqrt(Math.min(weights[cell + offset] / 8, 1)),
-    ),
-  );
-}
-
-/** Returns the features of each trajectory point of a normalized line. */
-export function extractFeatures(paths) {
+/** Yields the features of each trajectory point of a normalized line, scaled to about unit variance. */
+export function* extractFeatures(paths) {
   const points = sampleTrajectory(paths);
-  const occupancy = computeOccupancy(points);
+  const sampleOccupancy = createOccupancySampler(points);
   let previous = { ...paths[0][0], directionX: 0, directionY: 0 };
   let maxX = -Infinity;
-  return points.map(({ x, y, penDown }, index) => {
+  for (const point of points) {
+    const { x, y, penDown } = point;
+    const penUp = 1 - penDown;
     const dx = x - previous.x;
     const dy = y - previous.y;
+    // The added length gives a dot no direction.
     const stepLength = Math.sqrt(dx * dx + dy * dy) + 0.02;
+    const stepDeficit = penDown * (1 - Math.min(stepLength / PEN_DOWN_STEP, 1));
     const directionX = (penDown * dx) / stepLength;
     const directionY = (penDown * dy) / stepLength;
     const curvature =
       previous.directionX * directionY - previous.directionY * directionX;
     maxX = Math.max(maxX, x);
+    const backtrackDistance = Math.tanh((maxX - x) / 4);
     previous = { x, y, directionX, directionY };
-    return [
+    yield [
       directionX,
       directionY,
-      (1 - penDown) * clamp(dx, -4, 4),
-      (1 - penDown) * clamp(dy, -4, 4),
-      1 - penDown,
-      0.7 * clamp(y, -5, 5),
-      2 * Math.tanh((maxX - x) / 4),
+      penUp * clamp(dx, -MAX_PEN_UP_OFFSET, MAX_PEN_UP_OFFSET),
+      penUp * clamp(dy, -MAX_PEN_UP_OFFSET, MAX_PEN_UP_OFFSET),
+      penUp,
+      0.7 * clamp(y, -MAX_ABSOLUTE_Y, MAX_ABSOLUTE_Y),
+      2 * backtrackDistance,
       curvature,
-      2 * penDown * (1 - Math.min(stepLength / PEN_DOWN_STEP, 1)),
-    ].concat(occupancy[index]);
-  });
+      2 * stepDeficit,
+    ].concat(sampleOccupancy(point));
+  }
 }

@@ -1,4 +1,11 @@
-import { getInkMoments, transformPaths } from '../paths';
+import { getInkMoments, resamplePath, transformPaths } from '../paths';
+
+/** The interquartile range of y in a typical line, and its least value, in standard deviations. */
+const TYPICAL_QUARTILE_RANGE = 1.3;
+const MIN_QUARTILE_RANGE = 0.6;
+
+/** Bounds the point count of ink that is nearly flat. */
+const MAX_ASPECT_RATIO = 250;
 
 /** Returns the dy/dx of the baseline of ink with the given moments. */
 export function estimateSlope({ covariance, varianceX, varianceY }) {
@@ -14,7 +21,8 @@ function deskewPaths(paths) {
   }));
 }
 
-function deslantPaths(paths) {
+/** Returns the mean dx/dy of the downstrokes in `paths`. */
+export function estimateSlant(paths) {
   let sumDx = 0;
   let sumDy = 1e-9;
   for (const path of paths) {
@@ -27,19 +35,45 @@ function deslantPaths(paths) {
       }
     }
   }
-  return transformPaths(paths, ({ x, y }) => ({
-    x: x - (sumDx / sumDy) * y,
-    y,
-  }));
+  return sumDx / sumDy;
 }
 
-/** Returns the paths of one line level and upright, in standard deviations of y. */
+function deslantPaths(paths) {
+  const slant = estimateSlant(paths);
+  return transformPaths(paths, ({ x, y }) => ({ x: x - slant * y, y }));
+}
+
+function getVerticalQuartiles(paths, step) {
+  const points = paths.flatMap(path => resamplePath(path, step));
+  const heights = Float64Array.from(points, ({ y }) => y).sort();
+  return [0.25, 0.5, 0.75].map(
+    fraction => heights[Math.floor(fraction * heights.length)],
+  );
+}
+
+/**
+ * Returns the paths of one line level, upright and centred on y = 0. The unit is about one
+ * standard deviation of y, and less when tall stems would leave small letters too few points.
+ */
 export function normalizeLine(paths) {
   const uprightPaths = deskewPaths(deslantPaths(deskewPaths(paths)));
   const { varianceX, varianceY } = getInkMoments(uprightPaths);
-  const unit = Math.max(Math.sqrt(varianceY), Math.sqrt(varianceX) / 250, 1e-6);
+  const deviation = Math.max(
+    Math.sqrt(varianceY),
+    Math.sqrt(varianceX) / MAX_ASPECT_RATIO,
+    1e-6,
+  );
+  const [upperY, medianY, lowerY] = getVerticalQuartiles(
+    uprightPaths,
+    deviation / 2,
+  );
+  const quartileRange = Math.max(
+    (lowerY - upperY) / deviation,
+    MIN_QUARTILE_RANGE,
+  );
+  const unit = deviation * Math.sqrt(quartileRange / TYPICAL_QUARTILE_RANGE);
   return transformPaths(uprightPaths, ({ x, y }) => ({
     x: x / unit,
-    y: y / unit,
+    y: (y - medianY) / unit,
   }));
 }

@@ -111,7 +111,7 @@ export async function searchReadings(lexicon, frames, yieldWhenDue) {
     },
   ];
   let logScale = 0;
-  for (const probabilities of frames) {
+  for (const { probabilities } of frames) {
     const hypotheses = expandBeam(lexicon, beam, probabilities).sort(
       (a, b) => b.mass - a.mass,
     );

@@ -1,10 +1,10 @@
-// Reads the weight file: the matrices of
-// the convolutions, both LSTM directions and the classifier. Each is, little-endian,
+// Reads the weight file that training/recognizer/network.py writes: the matrices of the
+// convolutions, both LSTM directions and the classifier. Each is, little-endian,
 //   int32    rowCount, columnCount
 //   float32  biases[rowCount], rowScales[rowCount]
 //   int8     weights[rowCount][columnCount]
 import { createArrayReader } from '../createArrayReader';
-import { expandMatrix } from './matrix';
+import { packMatrix } from './matrix';
 
 /** A convolution of stride 1 is residual. */
 const CONVOLUTIONS = [
@@ -24,7 +24,7 @@ export async function loadNetwork(bytes, yieldWhenDue) {
     const biases = readArray(Float32Array, rowCount);
     const rowScales = readArray(Float32Array, rowCount);
     const weights = readArray(Int8Array, rowCount * columnCount);
-    return expandMatrix({ weights, rowScales, biases }, yieldWhenDue);
+    return packMatrix({ weights, rowScales, biases }, yieldWhenDue);
   }
 
   const convolutions = [];

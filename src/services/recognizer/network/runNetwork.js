@@ -2,7 +2,9 @@ import { computeSoftmax } from '../softmax';
 import { multiplyMatrix } from './matrix';
 
 const POINTS_PER_FRAME = 4;
-const PADDING_POINT_COUNT = 8;
+
+/** All-zero points after the line, which tell the network that it has ended. */
+export const PADDING_POINT_COUNT = 8;
 
 /** Returns `getItem` of each index below `length`, yielding in between. */
 async function buildList(length, getItem, yieldWhenDue) {
@@ -30,11 +32,11 @@ async function runConvolution(
       matrix,
       tapOffsets.map(offset => frames[index * stride + offset] ?? emptyInput),
     );
-    return stride === 1
-      ? frames[index].map((value, channel) =>
-          sums[channel] > 0 ? value + sums[channel] : value,
-        )
-      : sums.map(sum => (sum > 0 ? sum : 0));
+    const skipInput = stride === 1 ? frames[index] : null;
+    return sums.map((sum, channel) => {
+      const value = skipInput ? sum + skipInput[channel] : sum;
+      return value > 0 ? value : 0;
+    });
   }
 
   return buildList(
@@ -70,7 +72,7 @@ function runLstm(matrix, inputs, yieldWhenDue) {
   return buildList(inputs.length, advanceState, yieldWhenDue);
 }
 
-/** Returns the class probabilities of each frame of a line, given the features of its points. */
+/** Returns each frame's { probabilities, drawingScore }, given the features of a line's points. */
 export async function runNetwork(network, features, yieldWhenDue) {
   let frames = features.concat(
     new Array(PADDING_POINT_COUNT).fill(features[0].map(() => 0)),
@@ -78,33 +80,33 @@ export async function runNetwork(network, features, yieldWhenDue) {
   for (const convolution of network.convolutions) {
     frames = await runConvolution(convolution, frames, yieldWhenDue);
   }
-  const encoding = await buildList(
-    frames.length,
-    index => frames[index].map(value => value / 2 - 1),
-    yieldWhenDue,
-  );
   const forwardStates = await runLstm(
     network.forwardLstm,
-    encoding,
+    frames,
     yieldWhenDue,
   );
   const backwardStates = await runLstm(
     network.backwardLstm,
-    [...encoding].reverse(),
+    [...frames].reverse(),
     yieldWhenDue,
   );
   backwardStates.reverse();
+
+  function classifyFrame(index) {
+    const logits = multiplyMatrix(network.classifier, [
+      forwardStates[index],
+      backwardStates[index],
+      frames[index],
+    ]);
+    return {
+      probabilities: computeSoftmax(logits.slice(0, -1)),
+      drawingScore: logits.at(-1),
+    };
+  }
+
   return buildList(
     Math.ceil(features.length / POINTS_PER_FRAME),
-    index =>
-      computeSoftmax(
-        multiplyMatrix(network.classifier, [
-          forwardStates[index]
-            .concat(backwardStates[index])
-            .map(value => 2 * value),
-          encoding[index].map(value => value / 2),
-        ]),
-      ),
+    classifyFrame,
     yieldWhenDue,
   );
 }
