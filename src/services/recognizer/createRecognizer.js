@@ -20,6 +20,11 @@ function hasSameItems(a, b) {
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }
 
+/** The last word of a line is the language model's context for the next. */
+function getPrecedingText(lines) {
+  return lines.length === 0 ? '' : `${lines.at(-1).text.split(' ').at(-1)} `;
+}
+
 /** Creates the handwriting Recognizer. See docs/recognizer.md. */
 export function createRecognizer({ assetReader }) {
   let modelPromise = null;
@@ -36,17 +41,24 @@ export function createRecognizer({ assetReader }) {
     return modelPromise;
   }
 
-  async function readCachedLine(model, strokes, yieldWhenDue) {
+  async function readCachedLine(
+    model,
+    { strokes, precedingText },
+    yieldWhenDue,
+  ) {
     const cached = cachedLines.get(strokes[0]);
-    if (cached && hasSameItems(cached.strokes, strokes)) {
+    if (
+      cached?.precedingText === precedingText &&
+      hasSameItems(cached.strokes, strokes)
+    ) {
       return cached.line;
     }
     const line = await readLine(
       model,
-      strokes.map(({ points }) => points),
+      { paths: strokes.map(({ points }) => points), precedingText },
       yieldWhenDue,
     );
-    cachedLines.set(strokes[0], { strokes, line });
+    cachedLines.set(strokes[0], { strokes, precedingText, line });
     return line;
   }
 
@@ -65,9 +77,16 @@ export function createRecognizer({ assetReader }) {
       const yieldWhenDue = createTimeSlicer(signal);
       const lines = [];
       for (const lineStrokes of await splitLines(strokes, yieldWhenDue)) {
-        lines.push(await readCachedLine(model, lineStrokes, yieldWhenDue));
+        const line = await readCachedLine(
+          model,
+          { strokes: lineStrokes, precedingText: getPrecedingText(lines) },
+          yieldWhenDue,
+        );
+        if (line !== null) {
+          lines.push(line);
+        }
       }
-      return combineLines(lines.filter(line => line !== null));
+      return combineLines(lines);
     },
   };
 }

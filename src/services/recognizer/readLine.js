@@ -17,7 +17,11 @@ function isDrawing(frames) {
 }
 
 /** Returns the { text, alternatives, isUncertain } of the paths of one line, or null for a drawing. */
-export async function readLine({ network, lexicon }, paths, yieldWhenDue) {
+export async function readLine(
+  { network, lexicon },
+  { paths, precedingText },
+  yieldWhenDue,
+) {
   const normalizedPaths = normalizeLine(paths);
   await yieldWhenDue();
   const features = [];
@@ -29,7 +33,11 @@ export async function readLine({ network, lexicon }, paths, yieldWhenDue) {
   if (isDrawing(frames)) {
     return null;
   }
-  const readings = await searchReadings(lexicon, frames, yieldWhenDue);
+  const readings = await searchReadings(
+    lexicon,
+    { frames, precedingText },
+    yieldWhenDue,
+  );
   if (readings[0].text === '') {
     return null;
   }

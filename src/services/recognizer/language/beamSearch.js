@@ -101,11 +101,19 @@ function createReading(lexicon, { prefix, mass }, logScale) {
   };
 }
 
-/** Returns the likeliest { text, score } readings of the class probabilities in `frames`, best first. */
-export async function searchReadings(lexicon, frames, yieldWhenDue) {
+/** Returns the likeliest { text, score } readings of `frames` after `precedingText`, best first. */
+export async function searchReadings(
+  lexicon,
+  { frames, precedingText },
+  yieldWhenDue,
+) {
+  const languageState = [...precedingText].reduce(
+    (state, character) => appendCharacter(lexicon, state, character),
+    INITIAL_LANGUAGE_STATE,
+  );
   let beam = [
     {
-      prefix: createPrefix('', BLANK_CLASS, INITIAL_LANGUAGE_STATE, 1),
+      prefix: createPrefix('', BLANK_CLASS, languageState, 1),
       mass: 1,
       blankMass: 1,
     },

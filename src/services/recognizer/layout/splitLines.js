@@ -24,6 +24,10 @@ const MARK_ELEVATION = 0.25;
 /** A mark farther than this from every line is a stray touch, in letter sizes. */
 const MAX_MARK_DISTANCE = 2.5;
 
+/** A fragment's distance from a line in letter sizes, and its length over the distance between its ends. */
+const MAX_FRAGMENT_DISTANCE = 1.35;
+const MAX_FRAGMENT_TORTUOSITY = 1.6;
+
 /** Returns the moments of the part of `line` near `x`, which follow its slope. */
 function getLocalBand(line, x, letterSize) {
   return mergeMoments(line, shape => {
@@ -73,6 +77,26 @@ async function groupLetterShapes(shapes, letterSize, yieldWhenDue) {
     await yieldWhenDue();
   }
   return lines;
+}
+
+/** A tall apostrophe, dot or bar starts a line of its own, too near a longer line to be one. */
+function isFragment(line, lines, letterSize) {
+  const getInkLength = shapes => sumBy(shapes, shape => shape.inkLength);
+  const isNear = (shape, other) =>
+    Math.abs(shape.meanY - getLocalBand(other, shape.meanX, letterSize).meanY) <
+    MAX_FRAGMENT_DISTANCE * letterSize;
+  return (
+    line.every(
+      shape =>
+        shape.inkLength < MAX_FRAGMENT_TORTUOSITY * shape.endDistance &&
+        shape.box.height < letterSize,
+    ) &&
+    lines.some(
+      other =>
+        getInkLength(other) > getInkLength(line) &&
+        line.every(shape => isNear(shape, other)),
+    )
+  );
 }
 
 /** Returns the line of a dot, bar or punctuation mark; undefined for an underline or a stray touch. */
@@ -134,17 +158,27 @@ export async function splitLines(strokes, yieldWhenDue) {
     return [];
   }
 
+  const groups = await groupLetterShapes(
+    letterShapes,
+    letterSize,
+    yieldWhenDue,
+  );
+  const fragments = groups.filter(group =>
+    isFragment(group, groups, letterSize),
+  );
+  const fragmentShapes = new Set(fragments.flat());
   const lines = sortTopToBottom(
-    await groupLetterShapes(letterShapes, letterSize, yieldWhenDue),
+    groups.filter(group => !fragments.includes(group)),
   );
   const linesByShape = new Map(
     lines.flatMap(line => line.map(shape => [shape, line])),
   );
   const strokesByLine = new Map(lines.map(line => [line, []]));
   for (const shape of shapes) {
-    const line = isMark(shape, letterSize)
-      ? findMarkLine(lines, shape, letterSize)
-      : linesByShape.get(shape);
+    const line =
+      isMark(shape, letterSize) || fragmentShapes.has(shape)
+        ? findMarkLine(lines, shape, letterSize)
+        : linesByShape.get(shape);
     strokesByLine.get(line)?.push(shape.stroke);
     await yieldWhenDue();
   }

@@ -6,10 +6,11 @@ import {
   getDistance,
 } from '../../../ink/geometry';
 import { memoizeByIdentity } from '../../../ink/memoizeByIdentity';
+import { sumBy } from '../../../ink/sequences';
 import { getInkMoments } from '../paths';
 
 /** Most strokes are lower than a tall letter: dots, bars and small letters. */
-const LETTER_SIZE_QUANTILE = 0.75;
+const LETTER_SIZE_QUANTILE = 0.65;
 
 /** Lengths in letter sizes. */
 const MAX_MARK_HEIGHT = 0.4;
@@ -33,7 +34,15 @@ export const getStrokeShape = memoizeByIdentity(stroke => ({
 /** Returns about the height of a tall letter, or 0 without any shape. */
 export function estimateLetterSize(shapes) {
   const heights = shapes.map(({ box }) => box.height).sort((a, b) => a - b);
-  return heights[Math.round(LETTER_SIZE_QUANTILE * (heights.length - 1))] ?? 0;
+  // The weights keep the dots of one joined word from outnumbering it.
+  let remainingWeight = LETTER_SIZE_QUANTILE * sumBy(heights, Math.sqrt);
+  for (const height of heights) {
+    remainingWeight -= Math.sqrt(height);
+    if (remainingWeight <= 0) {
+      return height;
+    }
+  }
+  return 0;
 }
 
 /** A rule is a long, straight, roughly level stroke. */

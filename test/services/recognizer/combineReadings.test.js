@@ -1,0 +1,41 @@
+import {
+  combineLines,
+  summarizeReadings,
+} from '../../../src/services/recognizer/combineReadings';
+
+function summarizeLine(...entries) {
+  return summarizeReadings(
+    entries.map(([text, probability]) => ({ text, probability })),
+  );
+}
+
+test('a likely other number makes a reading uncertain', () => {
+  expect(summarizeLine(['27+7', 0.7], ['21+1', 0.3]).isUncertain).toBe(true);
+});
+
+test('an equally likely other word does not', () => {
+  expect(
+    summarizeLine(['what is a cell', 0.7], ['what is a call', 0.3]).isUncertain,
+  ).toBe(false);
+});
+
+test('readings that differ only in spacing agree', () => {
+  expect(summarizeLine(['27+7', 0.5], ['27 + 7', 0.5])).toEqual({
+    text: '27+7',
+    alternatives: [],
+    isUncertain: false,
+  });
+});
+
+test('each candidate differs in one line, the likeliest first', () => {
+  const { candidates } = combineLines([
+    summarizeLine(['capital of', 0.9], ['capitol of', 0.1]),
+    summarizeLine(['Iran', 0.6], ['Iraq', 0.4]),
+  ]);
+
+  expect(candidates).toEqual(['capital of\nIraq', 'capitol of\nIran']);
+});
+
+test('punctuation alone is not writing', () => {
+  expect(combineLines([summarizeLine(['--.', 1])]).text).toBe('');
+});
