@@ -21,6 +21,11 @@ body,
   user-select: none;
 }
 
+/* On a phone, an icon in a row keeps its size. */
+#root svg {
+  flex-shrink: 0;
+}
+
 /* Unlike a phone, a browser scrolls a box with hidden overflow to a focused child. */
 [data-testid^='ink-canvas'] {
   overflow: clip !important;

@@ -2,11 +2,11 @@ import { buildLoopPoints } from '../../test/builders/markBuilder';
 import { getButton, tapButton } from '../support/app';
 import { drawStroke, mapPagePoints } from '../support/ink';
 import { waitForAnswer } from '../support/questions';
-import { openSampleDocument } from '../support/sampleDocument';
+import {
+  openSampleDocument,
+  SAMPLE_PASSAGE_BOX,
+} from '../support/sampleDocument';
 import { scene } from './scene';
-
-/** The first words of the sample's first paragraph, in PDF points. */
-const PASSAGE_BOX = { x: 44, y: 113, width: 190, height: 24 };
 
 scene.beforeEach(async ({ page, launchApp }) => {
   await launchApp({ dictation: 'endless', speech: 'why are leaves green' });
@@ -19,7 +19,7 @@ scene('passage and summary', async ({ page, captureScreen }) => {
   await tapButton(page, 'Pen');
   await drawStroke(
     page,
-    await mapPagePoints(page, buildLoopPoints(PASSAGE_BOX), 'pdf'),
+    await mapPagePoints(page, buildLoopPoints(SAMPLE_PASSAGE_BOX), 'pdf'),
   );
   await getButton(page, 'Explain').waitFor();
   await captureScreen('document-mark');

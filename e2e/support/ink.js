@@ -10,7 +10,7 @@ const PINCH_REST_MS = 200;
 const sessionByPage = new WeakMap();
 
 /** Chromium tracks touches per DevTools session, so a page keeps one. */
-async function sendCommand(page, method, parameters) {
+export async function sendCommand(page, method, parameters) {
   if (!sessionByPage.has(page)) {
     sessionByPage.set(page, page.context().newCDPSession(page));
   }

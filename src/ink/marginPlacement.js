@@ -1,4 +1,5 @@
 // Lengths are in displayed page points.
+import { MAX_ANSWER_LENGTH } from '../constants/answerLengths';
 import {
   clamp,
   expandBox,
@@ -32,10 +33,9 @@ const MAX_WIDTH_RATIO = 12;
 const CHARACTER_DENSITY = 2.6;
 const WRAP_LOSS_PER_LINE = 2.5;
 
-/** Answer lengths: one definition, a good explanation, and the limit of any answer. */
+/** Answer lengths: one definition, and a good explanation. */
 const MIN_ANSWER_LENGTH = 140;
 const PREFERRED_ANSWER_LENGTH = 260;
-const MAX_ANSWER_LENGTH = 600;
 
 /** More lines do not fit on a phone's screen at a readable size. */
 const MAX_LINE_COUNT = 24;

@@ -49,7 +49,7 @@ export function createFakeKeyValueStore(initialValues = {}) {
     const value = values.get(key) ?? null;
     if (
       faults.unreadableKeys.includes(key) ||
-      Buffer.byteLength(value ?? '') > faults.maxValueByteLength
+      new TextEncoder().encode(value ?? '').length > faults.maxValueByteLength
     ) {
       throw new Error(`key ${key} cannot be read`);
     }

@@ -1,17 +1,19 @@
 import { useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useInkStore, useQuestionsStore } from '../../context/StoresContext';
-import { getRevealedCount, LINE_HEIGHT } from '../../ink/handwriting';
+import { getRevealedCount, LINE_HEIGHT, wrapText } from '../../ink/handwriting';
 import { selectInkPage } from '../../stores/inkStore';
 import { selectFollowedAnswer } from '../../stores/questions/questionsStore';
 
 /** Shorter than the time of one line at the highest handwriting speed. */
 const CHECK_INTERVAL_MS = 300;
 
-function getPenLineY({ text, originY, height }, reveal) {
-  const writtenRatio =
-    getRevealedCount(reveal, text.length, Date.now()) / text.length;
-  const lineIndex = Math.floor((writtenRatio * height) / LINE_HEIGHT);
+function getPenLineY({ text, originY }, lines, reveal) {
+  const writtenCount = getRevealedCount(reveal, text.length, Date.now());
+  const lineIndex = lines.findLastIndex(
+    ({ startIndex }) => startIndex <= writtenCount,
+  );
   return originY + lineIndex * LINE_HEIGHT;
 }
 
@@ -21,6 +23,7 @@ function getPenLineY({ text, originY, height }, reveal) {
  * scrolls to the line at a given y.
  */
 export function useAnswerScroll({ pageRef, viewport, insets, focusedNoteId }) {
+  const { lookId } = useAppearance();
   const answerInk = useQuestionsStore(state =>
     selectFollowedAnswer(state, pageRef),
   );
@@ -50,8 +53,11 @@ export function useAnswerScroll({ pageRef, viewport, insets, focusedNoteId }) {
       shownLineYRef.current = null;
       return undefined;
     }
+    const lines = wrapText(answerInk.text, { lookId, width: answerInk.width });
     function followPen() {
-      const lineY = reveal ? getPenLineY(answerInk, reveal) : answerInk.originY;
+      const lineY = reveal
+        ? getPenLineY(answerInk, lines, reveal)
+        : answerInk.originY;
       if (lineY !== shownLineYRef.current) {
         shownLineYRef.current = lineY;
         scrollToLine(lineY);
@@ -60,7 +66,7 @@ export function useAnswerScroll({ pageRef, viewport, insets, focusedNoteId }) {
     followPen();
     const intervalId = setInterval(followPen, CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [answerInk, reveal, scrollToLine]);
+  }, [answerInk, lookId, reveal, scrollToLine]);
 
   useEffect(() => {
     if (focusedY !== undefined) {

@@ -14,7 +14,7 @@ import { formatCount } from '../../services/formatCount';
 import { selectNoteCount } from '../../stores/notesStore';
 import { GAP } from '../../theme/metrics';
 import { TYPOGRAPHY } from '../../theme/typography';
-import { describeDocument } from './libraryTexts';
+import { describeDocument, getReadingProgress } from './libraryTexts';
 
 export const DocumentRow = memo(function DocumentRow({
   document,
@@ -24,7 +24,7 @@ export const DocumentRow = memo(function DocumentRow({
   onDelete,
 }) {
   const styles = useStyles(createStyles);
-  const { id, title, lastPage, pageCount } = document;
+  const { id, title } = document;
   const noteCount = useNotesStore(state => selectNoteCount(state, id));
   const noteCountText = formatCount(noteCount, 'note');
   const description = describeDocument(document);
@@ -46,7 +46,7 @@ export const DocumentRow = memo(function DocumentRow({
             <Text style={styles.description}>{description}</Text>
             <View style={styles.status}>
               <ProgressBar
-                progress={lastPage / pageCount}
+                progress={getReadingProgress(document)}
                 label="Reading progress"
                 style={styles.progress}
               />

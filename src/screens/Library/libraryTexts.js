@@ -44,9 +44,18 @@ export function getImportErrorText(error) {
   return IMPORT_ERROR_TEXTS[error.code] ?? IMPORT_ERROR_TEXTS['copy-failed'];
 }
 
+function hasBeenOpened({ importedAt, lastOpenedAt }) {
+  return lastOpenedAt !== importedAt;
+}
+
+export function getReadingProgress(document) {
+  return hasBeenOpened(document) ? document.lastPage / document.pageCount : 0;
+}
+
 /** Returns, for example, "412 pages · Opened today". */
-export function describeDocument({ pageCount, importedAt, lastOpenedAt }) {
-  const verb = lastOpenedAt === importedAt ? 'Added' : 'Opened';
+export function describeDocument(document) {
+  const { pageCount, lastOpenedAt } = document;
+  const verb = hasBeenOpened(document) ? 'Opened' : 'Added';
   return `${formatCount(pageCount, 'page')} · ${verb} ${formatDay(lastOpenedAt)}`;
 }
 

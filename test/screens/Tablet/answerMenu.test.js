@@ -29,7 +29,7 @@ test('Copy puts the answer on the clipboard', async () => {
 });
 
 test('Delete removes the answer, and undo restores it', async () => {
-  await pressButton(/Delete.*It stays in your notes/);
+  await pressButton('Delete');
   expect(screen.queryByLabelText(ANSWER_TEXT)).not.toBeOnTheScreen();
 
   await pressButton('Undo');

@@ -15,6 +15,11 @@ const DEFAULT_FAILURE_MESSAGE =
 /** A marker only points to an answer, and a dictation is the user's own text. */
 const ANSWER_ROLES = ['answer', 'margin'];
 
+/** A long answer continues in further segments, which have a `textOffset`. */
+function isAnswerStart({ role, textOffset }) {
+  return ANSWER_ROLES.includes(role) && !textOffset;
+}
+
 export function getFailureMessage(error) {
   return FAILURE_MESSAGES[error.code] ?? DEFAULT_FAILURE_MESSAGE;
 }
@@ -23,8 +28,7 @@ export function getFailureMessage(error) {
 export function describeContents(pageCount, { pdfPages, tabletPages }) {
   const answerCount = sumBy(
     [...pdfPages, ...tabletPages],
-    ({ answers }) =>
-      answers.filter(({ role }) => ANSWER_ROLES.includes(role)).length,
+    ({ answers }) => answers.filter(isAnswerStart).length,
   );
   return [
     formatCount(pageCount, 'page'),
