@@ -1,4 +1,5 @@
 import { getBoundingBox, getDistance } from './geometry';
+import { getPathLength, resamplePath } from './paths';
 import { sumBy } from './sequences';
 
 /** Shapes are judged from evenly spaced samples, so drawing speed has no effect. */
@@ -19,30 +20,9 @@ const MIN_LINE_WIDTH = 4;
 const MAX_LINE_TREMOR = 2.5;
 const MAX_LINE_BOW_RATIO = 0.025;
 
-/** Returns SAMPLE_COUNT + 1 evenly spaced points along the path `points`. */
-export function resamplePath(points) {
-  const distances = [0];
-  for (let index = 1; index < points.length; index++) {
-    const segmentLength = getDistance(points[index - 1], points[index]);
-    distances.push(distances[index - 1] + segmentLength);
-  }
-  let endIndex = 0;
-  return Array.from({ length: SAMPLE_COUNT + 1 }, (_, sampleIndex) => {
-    const distance = distances.at(-1) * (sampleIndex / SAMPLE_COUNT);
-    while (distances[endIndex] < distance) {
-      endIndex++;
-    }
-    if (endIndex === 0) {
-      return points[0];
-    }
-    const [start, end] = [points[endIndex - 1], points[endIndex]];
-    const fraction =
-      (distance - distances[endIndex - 1]) / getDistance(start, end);
-    return {
-      x: start.x + (end.x - start.x) * fraction,
-      y: start.y + (end.y - start.y) * fraction,
-    };
-  });
+/** Returns SAMPLE_COUNT + 1 evenly spaced points along the path `points`, or the two ends of a dot. */
+export function sampleShape(points) {
+  return resamplePath(points, getPathLength(points) / SAMPLE_COUNT);
 }
 
 function getEnclosedArea(points) {

@@ -1,5 +1,5 @@
 import { containsPoint, expandBox, getBoundingBox } from './geometry';
-import { fitHorizontalLine, isLoop, resamplePath } from './markShapes';
+import { fitHorizontalLine, isLoop, sampleShape } from './markShapes';
 import {
   getPassageText,
   selectHighlightedWords,
@@ -86,7 +86,7 @@ export function detectMark({ tool, width, points }, content) {
     return null;
   }
   const box = getBoundingBox(points);
-  const samples = resamplePath(points);
+  const samples = sampleShape(points);
   const hasLoop = isLoop(samples);
   const line = fitHorizontalLine(samples);
   const selection = selectMarkedWords(

@@ -1,10 +1,7 @@
 // An example is { text, features }. The text of a drawing is empty.
 import { extractFeatures } from '../../src/services/recognizer/features/extractFeatures';
 import { normalizeLine } from '../../src/services/recognizer/features/normalizeLine';
-import {
-  resamplePath,
-  transformPaths,
-} from '../../src/services/recognizer/paths';
+import { resamplePath, transformPaths } from '../../src/ink/paths';
 import { createGlyphLibrary } from './glyphs/glyphLibrary';
 import { sampleText } from './sampleText';
 import { composeLine } from './synthesis/composeLine';

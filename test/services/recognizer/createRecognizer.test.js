@@ -9,7 +9,7 @@ import {
   NETWORK_ASSET_NAME,
 } from '../../../src/services/recognizer/assetNames';
 import { createRecognizer } from '../../../src/services/recognizer/createRecognizer';
-import { transformPaths } from '../../../src/services/recognizer/paths';
+import { transformPaths } from '../../../src/ink/paths';
 import { createRandom } from '../../../training/recognizer/random';
 import { buildTextPolylines } from '../../builders/inkBuilder';
 

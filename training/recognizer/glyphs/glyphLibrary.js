@@ -1,8 +1,5 @@
 import { estimateSlant } from '../../../src/services/recognizer/features/normalizeLine';
-import {
-  resamplePath,
-  transformPaths,
-} from '../../../src/services/recognizer/paths';
+import { resamplePath, transformPaths } from '../../../src/ink/paths';
 import { getInkBox } from '../synthesis/pathEdits';
 
 /** Distance between the points of a glyph whose longer side is 1. */

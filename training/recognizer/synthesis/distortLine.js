@@ -1,8 +1,5 @@
 // Distortions of a whole line, in x-heights: those of the hand, then those of the device.
-import {
-  resamplePath,
-  transformPaths,
-} from '../../../src/services/recognizer/paths';
+import { resamplePath, transformPaths } from '../../../src/ink/paths';
 import {
   POINT_SPACING,
   getDirection,

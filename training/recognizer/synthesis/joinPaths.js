@@ -1,5 +1,5 @@
 import { getDistance } from '../../../src/ink/geometry';
-import { interpolatePoint } from '../../../src/services/recognizer/paths';
+import { interpolatePoint } from '../../../src/ink/paths';
 import { POINT_SPACING, getDirection } from './pathEdits';
 
 /** Points over which the direction at the end of a path is measured. */

@@ -1,6 +1,6 @@
 import { getBoundingBox, getDistance } from '../../../src/ink/geometry';
 import { findMaxBy } from '../../../src/ink/sequences';
-import { transformPaths } from '../../../src/services/recognizer/paths';
+import { transformPaths } from '../../../src/ink/paths';
 
 /** Distance between the points of a synthesized path, in x-heights. */
 export const POINT_SPACING = 0.1;

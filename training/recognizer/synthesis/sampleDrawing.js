@@ -1,5 +1,5 @@
 // Ink that is not writing, in x-heights, from which the network learns its drawing score.
-import { resamplePath } from '../../../src/services/recognizer/paths';
+import { resamplePath } from '../../../src/ink/paths';
 import {
   POINT_SPACING,
   rotatePaths,

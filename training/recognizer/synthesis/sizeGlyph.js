@@ -1,10 +1,7 @@
 // Scales a normalized glyph to x-heights. The baseline is y = 0 and y points down.
 import { getBoundingBox } from '../../../src/ink/geometry';
 import { findMaxBy } from '../../../src/ink/sequences';
-import {
-  getPathLength,
-  transformPaths,
-} from '../../../src/services/recognizer/paths';
+import { getPathLength, transformPaths } from '../../../src/ink/paths';
 
 const TYPICAL_DIGIT_HEIGHT = 1.65;
 

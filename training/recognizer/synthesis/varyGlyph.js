@@ -3,7 +3,7 @@ import {
   getPathLength,
   resamplePath,
   transformPaths,
-} from '../../../src/services/recognizer/paths';
+} from '../../../src/ink/paths';
 import { POINT_SPACING, findStem, sampleWave, shiftPhase } from './pathEdits';
 import { sizeGlyph } from './sizeGlyph';
 

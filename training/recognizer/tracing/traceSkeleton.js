@@ -5,7 +5,7 @@ import {
   getInkMoments,
   resamplePath,
   transformPaths,
-} from '../../../src/services/recognizer/paths';
+} from '../../../src/ink/paths';
 
 /** In pixels. A walk may advance twice as fast as its template, or stand still. */
 const TEMPLATE_STEP = 1.8;

@@ -1,6 +1,6 @@
 // The weights are trained on these features, so any change here needs retraining.
 import { clamp, getDistance } from '../../../ink/geometry';
-import { interpolatePoint, resamplePath } from '../paths';
+import { interpolatePoint, resamplePath } from '../../../ink/paths';
 import {
   MAX_ABSOLUTE_Y,
   OCCUPANCY_FEATURE_COUNT,

@@ -1,4 +1,8 @@
-import { getInkMoments, resamplePath, transformPaths } from '../paths';
+import {
+  getInkMoments,
+  resamplePath,
+  transformPaths,
+} from '../../../ink/paths';
 
 /** The interquartile range of y in a typical line, and its least value, in standard deviations. */
 const TYPICAL_QUARTILE_RANGE = 1.3;

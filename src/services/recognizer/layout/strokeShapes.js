@@ -7,7 +7,7 @@ import {
 } from '../../../ink/geometry';
 import { memoizeByIdentity } from '../../../ink/memoizeByIdentity';
 import { sumBy } from '../../../ink/sequences';
-import { getInkMoments } from '../paths';
+import { getInkMoments } from '../../../ink/paths';
 
 /** Most strokes are lower than a tall letter: dots, bars and small letters. */
 const LETTER_SIZE_QUANTILE = 0.65;
