@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -42,12 +42,11 @@ export function SwipeToDelete({ onDelete, children }) {
           onPress={closeAndDelete}
         />
       )}
-      onSwipeableOpenStartDrag={handleOpen}
       onSwipeableWillOpen={handleOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      <View style={isOpen && styles.openCard}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
@@ -81,8 +80,6 @@ function createStyles(colors) {
   return StyleSheet.create({
     // The card keeps its shadow and slides over the gutter.
     container: { overflow: 'visible' },
-    // A swipe, or the tap that closes the row, does not press the card.
-    openCard: { pointerEvents: 'none' },
     button: {
       flex: 1,
       width: 80,

@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFakeAssistant } from '../../../dev/fakes/createFakeAssistant';
 import { createFakeRecognizer } from '../../../dev/fakes/createFakeRecognizer';
-import { advanceTime, installFakeTimers } from '../../support/fakeTimers';
+import { installFakeTimers } from '../../support/fakeTimers';
 import { countVisibleStrokes, drawStroke, writeText } from '../../support/ink';
 import { pressBack, pressButton } from '../../support/userActions';
 import {

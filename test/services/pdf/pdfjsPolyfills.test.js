@@ -36,6 +36,7 @@ function emulateHermesGlobals() {
   // pdf.js takes its Node code paths when `process` has this tag.
   Object.defineProperty(process, Symbol.toStringTag, { value: 'Object' });
   // React Native and react-native-get-random-values provide these.
+  // eslint-disable-next-line @react-native/no-deep-imports -- React Native has no public export of its URL.
   globalThis.URL = require('react-native/Libraries/Blob/URL').URL;
   Object.defineProperty(globalThis, 'crypto', {
     value: { getRandomValues: bytes => webcrypto.getRandomValues(bytes) },

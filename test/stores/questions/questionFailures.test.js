@@ -2,11 +2,6 @@ import { HOME_NOTEBOOK_REF } from '../../../src/services/storage/pageRefs';
 import { HOME_PAGE_REF } from '../../builders/recordBuilder';
 import { installFakeTimers } from '../../support/fakeTimers';
 import {
-  loadInkPage,
-  loadNoteList,
-  relaunchAfterCrash,
-} from '../../support/launchStores';
-import {
   advanceClock,
   getAnswers,
   getQuestionState,

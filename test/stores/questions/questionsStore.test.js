@@ -9,13 +9,11 @@ import {
 import {
   advanceClock,
   getAnswers,
-  getQuestionState,
   launchQuestionSession,
   openDocumentPage,
   receiveAnswer,
   submitQuestion,
   writeAnswer,
-  WRITING_DURATION_MS,
 } from '../../support/questionSession';
 
 installFakeTimers();
