@@ -24,6 +24,8 @@ export function PdfPageView({
         page={pageNumber}
         singlePage
         spacing={0}
+        // PDFKit's default minimum scale would leave a thumbnail zoomed in.
+        maxScale={1}
         onLoadComplete={onLoad}
         onError={onError}
         renderActivityIndicator={renderNothing}
@@ -35,6 +37,7 @@ export function PdfPageView({
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },
-  // Until the page is drawn, whatever lies below shows through.
-  page: { backgroundColor: 'transparent' },
+  // Until the page is drawn, whatever lies below shows through. Android treats
+  // 'transparent' as no background, and the viewer then paints white.
+  page: { backgroundColor: 'rgba(255, 255, 255, 0)' },
 });

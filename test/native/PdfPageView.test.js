@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { processColor, StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { PdfPageView } from '../../src/native/PdfPageView';
 
@@ -29,6 +30,19 @@ test('the native view gets the unchanged path and a single page', () => {
     page: 7,
     singlePage: true,
   });
+});
+
+test('the page cannot be scaled beyond its fitted size', () => {
+  render(<PdfPageView {...PROPS} />);
+
+  expect(getNativeView().props).toMatchObject({ minScale: 1, maxScale: 1 });
+});
+
+test('the background has zero alpha but is not color 0, which Android ignores', () => {
+  render(<PdfPageView {...PROPS} />);
+
+  const { backgroundColor } = StyleSheet.flatten(getNativeView().props.style);
+  expect(processColor(backgroundColor)).toBe(0x00ffffff);
 });
 
 test('a completed load calls onLoad', () => {
