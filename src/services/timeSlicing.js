@@ -1,7 +1,7 @@
 import { throwIfAborted } from './errors';
 
-/** Time that a task may hold the JavaScript thread: one frame at 60 Hz. */
-const SLICE_DURATION_MS = 16;
+/** Less than a frame at 60 Hz, because on a phone a timer waits for the next frame. */
+const SLICE_DURATION_MS = 12;
 
 /**
  * Returns an async function that a long task awaits between units of work. It

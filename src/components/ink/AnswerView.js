@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { expandBox } from '../../ink/geometry';
 import { getAnswerBox, layoutAnswerInk } from '../../ink/handwriting';
@@ -10,10 +9,7 @@ import { InkSvg } from './InkSvg';
 /** Descenders, the margin rule and the pen's glow reach this many line heights past the box. */
 const OVERHANG_RATIO = 0.6;
 
-/**
- * One answer, with its text for screen readers. It has its own small Svg, so that
- * writing it redraws nothing else.
- */
+/** One answer. It has its own small Svg, so that writing it redraws nothing else. */
 export const AnswerView = memo(function AnswerView({
   answer,
   reveal,
@@ -25,27 +21,13 @@ export const AnswerView = memo(function AnswerView({
     () => layoutAnswerInk(answer, lookId),
     [answer, lookId],
   );
-  const box = getAnswerBox(answer);
-  const inkBox = expandBox(box, OVERHANG_RATIO * answer.lineHeight);
-  const { x: left, y: top, width, height } = box;
-  return (
-    <>
-      <InkSvg region={cropRegion(region, inkBox)}>
-        <HandwrittenText layout={layout} color={color} reveal={reveal} />
-      </InkSvg>
-      <View
-        accessible
-        role="note"
-        aria-label={
-          answer.role === 'marker' ? `See answer ${answer.text}` : answer.text
-        }
-        testID="answer-ink"
-        style={[styles.label, { left, top, width, height }]}
-      />
-    </>
+  const inkBox = expandBox(
+    getAnswerBox(answer),
+    OVERHANG_RATIO * answer.lineHeight,
   );
-});
-
-const styles = StyleSheet.create({
-  label: { position: 'absolute' },
+  return (
+    <InkSvg region={cropRegion(region, inkBox)}>
+      <HandwrittenText layout={layout} color={color} reveal={reveal} />
+    </InkSvg>
+  );
 });

@@ -7,6 +7,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { createLiveTip } from '../../ink/liveStroke';
 import { getPageKey } from '../../services/storage/pageRefs';
 import { removeStrokes } from '../../services/storage/strokeChunks';
+import { AnswerLabel } from './AnswerLabel';
 import { AnswerView } from './AnswerView';
 import { DissolvingInk } from './DissolvingInk';
 import { LiveStroke } from './LiveStroke';
@@ -98,6 +99,9 @@ export function InkCanvas(props) {
             />
           )}
         </View>
+        {visibleAnswers.map(answer => (
+          <AnswerLabel key={answer.id} answer={answer} />
+        ))}
         {children}
       </PagePlane>
     </View>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
@@ -12,6 +12,9 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Draws nothing. An empty `d` would leave the previous path on screen. */
 const EMPTY_PATH = 'M0 0';
+
+/** Android allocates an Svg's whole bitmap again on every change, which for the tip is every frame. */
+const TIP_RESOLUTION_RATIO = Platform.select({ android: 0.5, default: 1 });
 
 function TipPath({ liveTip, startIndex, fill }) {
   const animatedProps = useAnimatedProps(() => ({
@@ -69,7 +72,12 @@ export function LiveStroke({
           ))}
         </InkSvg>
       )}
-      <InkSvg region={region}>
+      <InkSvg
+        region={{
+          ...region,
+          resolution: region.resolution * TIP_RESOLUTION_RATIO,
+        }}
+      >
         <TipPath
           key={strokeStartIndex}
           liveTip={liveTip}

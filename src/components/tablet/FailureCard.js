@@ -17,6 +17,9 @@ import { IconTile } from '../common/IconTile';
 import { CandidateChips } from './CandidateChips';
 import { describeFailure, isQuestionEditable } from './questionFailures';
 
+/** A larger title would break inside a word on the narrowest phone. */
+const MAX_TITLE_FONT_SCALE = 1.7;
+
 /** Says why the question of `failure` has no answer, and offers the next step. */
 export function FailureCard({ failure, onAsk, onEdit, onDismiss }) {
   const { code, question } = failure;
@@ -42,7 +45,11 @@ export function FailureCard({ failure, onAsk, onEdit, onDismiss }) {
               <IconTile icon={CircleAlert} tone="warning" />
             )}
             <View style={styles.texts}>
-              <Text role="heading" style={styles.title}>
+              <Text
+                role="heading"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <Text style={styles.message}>{message}</Text>

@@ -137,7 +137,12 @@ function createStyles(colors) {
     },
     column: { width: '100%', maxWidth: 400 },
     card: { gap: 14, boxShadow: colors.floatingShadow },
-    header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    header: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: 8,
+    },
     halo: {
       padding: 4,
       borderRadius: RADII.pill,
@@ -149,7 +154,7 @@ function createStyles(colors) {
       borderRadius: RADII.pill,
       backgroundColor: colors.dangerStrong,
     },
-    status: { ...TYPOGRAPHY.title, flex: 1, color: colors.text },
+    status: { ...TYPOGRAPHY.title, flexGrow: 1, color: colors.text },
     notice: { flexDirection: 'row', gap: GAP },
     title: { ...TYPOGRAPHY.rowTitle, color: colors.text },
     message: { ...TYPOGRAPHY.bodySmall, color: colors.textMuted },

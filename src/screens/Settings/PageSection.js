@@ -54,5 +54,5 @@ export function PageSection() {
 
 const styles = StyleSheet.create({
   // It starts under the row's title.
-  slider: { marginTop: -14, marginBottom: 2, marginLeft: 50 },
+  slider: { marginTop: -10, marginBottom: 2, marginLeft: 50 },
 });
