@@ -32,6 +32,7 @@ function getAudienceFactor(synset, definition) {
     return 8;
   }
   return SCHOOL_SUBJECT_PATTERN.test(definition) ||
+    isInstanceOf(synset, /planet$/) ||
     (synset.partOfSpeech === 'n' && isScienceTerm(synset))
     ? 2
     : 1;

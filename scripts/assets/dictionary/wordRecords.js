@@ -15,6 +15,9 @@ const MAX_SENSE_COUNT = 10;
 const MAX_RELATED_WORD_COUNT = 10;
 const MAX_SYNONYM_COUNT = 3;
 
+/** Per 100 million words. The class and other names of a commoner word are more obscure than it is. */
+const MAX_REMARKED_FREQUENCY = 1000;
+
 function isSpellingVariant(name, otherName) {
   return (
     otherName.toLowerCase().startsWith(name.slice(0, 3).toLowerCase()) &&
@@ -83,7 +86,8 @@ function packHeadword(frequency, senses) {
       gloss: sense.definition,
       category: getCategory(sense.synset),
       weight: Number(sense.weight.toPrecision(2)),
-      remarks: getRemarks(sense, label),
+      remarks:
+        frequency <= MAX_REMARKED_FREQUENCY ? getRemarks(sense, label) : '',
       relatedWords: senses.length > 1 ? getRelatedWords(sense) : '',
     });
   });

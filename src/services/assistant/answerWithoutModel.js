@@ -1,4 +1,5 @@
 import { explainPassage } from './page/explainPassage';
+import { findPassageTerms } from './page/findPassageTerms';
 import { quoteAnswer, quoteDefinition } from './page/quotePage';
 import { summarizePage } from './page/summarizePage';
 import { answerFromReference } from './reference/answerFromReference';
@@ -6,11 +7,29 @@ import { answerSmallTalk } from './reference/fixedReplies';
 import { parseDefinitionQuestion } from './reference/parseDefinitionQuestion';
 import { normalizeQuestion } from './text/normalizeQuestion';
 import { extractTerms } from './text/terms';
+import { splitWords } from './text/words';
 
 const SUMMARY_HEADING = 'Key sentences:\n';
 
+const MIN_JARGON_USE_COUNT = 3;
+
 function createAnswer(text, source) {
   return text ? { text, source } : null;
+}
+
+/** Returns true when the page keeps using `subject`, in no sense that the dictionary is sure of. */
+async function isPageJargon(dictionary, subject, pageText) {
+  const useCount = splitWords(pageText).filter(word =>
+    word.startsWith(subject),
+  ).length;
+  if (useCount < MIN_JARGON_USE_COUNT) {
+    return false;
+  }
+  const terms = await findPassageTerms(dictionary, {
+    passageText: subject,
+    pageText,
+  });
+  return !terms.some(({ isCertain }) => isCertain);
 }
 
 async function answerQuestion(dictionary, request) {
@@ -30,17 +49,17 @@ async function answerQuestion(dictionary, request) {
     return referenceAnswer;
   }
 
-  // For a meaning, the dictionary beats a sentence that merely uses the word.
+  const pageAnswer = createAnswer(quoteAnswer(request), 'page');
   const { type, subject } = parseDefinitionQuestion(question) ?? {};
-  const meaningAnswer =
-    type === 'word' || type === 'thing'
-      ? (createAnswer(quoteDefinition(subject, request), 'page') ??
-        referenceAnswer)
-      : null;
+  if (type !== 'word' && type !== 'thing') {
+    return pageAnswer ?? referenceAnswer;
+  }
+  // For a meaning, the dictionary usually beats a sentence that merely uses the word.
   return (
-    meaningAnswer ??
-    createAnswer(quoteAnswer(request), 'page') ??
-    referenceAnswer
+    createAnswer(quoteDefinition(subject, request), 'page') ??
+    ((await isPageJargon(dictionary, subject, pageText))
+      ? (pageAnswer ?? referenceAnswer)
+      : (referenceAnswer ?? pageAnswer))
   );
 }
 

@@ -1,11 +1,12 @@
 import { ServiceError } from '../errors';
 import { normalizeQuestion } from './text/normalizeQuestion';
 
-const PAGE = '(?:it|this|(?:(?:the|this) )?(?:page|text|section))';
+const PAGE =
+  '(?:it|this|(?:(?:the|this) )?(?:page|text|section|chapter|paper|article|slide))';
 
 const SUMMARY_PATTERN = new RegExp(
   `^(?:(?:summari[sz]e|sum up)(?: ${PAGE})?|explain ${PAGE}|what is ${PAGE} about|what does ${PAGE} (?:say|mean)|` +
-    `(?:(?:what (?:is|are)|give me|write) )?(?:the |a )?(?:summary|gist|tl;?dr|(?:main|key) (?:ideas?|points?))(?: (?:of|on|in) ${PAGE})?)$`,
+    `(?:(?:what (?:is|are)|give me|write) )?(?:the |a )?(?:summary|gist|tl;?dr|(?:main|key) (?:ideas?|points?))(?: (?:of|on|in) ${PAGE})?)(?: for me)?$`,
 );
 
 /**

@@ -4,6 +4,7 @@ import {
   formatResult,
   removeRoundingError,
 } from './formatResult';
+import { FUNCTIONS } from './functions';
 import { rewriteArithmetic } from './rewriteArithmetic';
 
 /** `precedence` uses jsep's scale. */
@@ -13,15 +14,6 @@ const OPERATORS = new Map([
   ['*', { symbol: ' × ', precedence: 10, apply: (a, b) => a * b }],
   ['/', { symbol: ' ÷ ', precedence: 10, apply: (a, b) => a / b }],
   ['^', { symbol: '^', precedence: 11, apply: (a, b) => a ** b }],
-]);
-
-const FUNCTIONS = new Map([
-  ['sqrt', { apply: Math.sqrt, format: a => `the square root of ${a}` }],
-  ['cbrt', { apply: Math.cbrt, format: a => `the cube root of ${a}` }],
-  [
-    'percentOf',
-    { apply: (a, b) => (a * b) / 100, format: (a, b) => `${a}% of ${b}` },
-  ],
 ]);
 
 /** Digits that are a date or a telephone number rather than a sum. */
@@ -75,6 +67,10 @@ function evaluateCall(node) {
     return INVALID_OPERAND;
   }
   const operands = node.arguments.map(evaluateNode);
+  // An angle with pi in it is in radians.
+  if (definition.takesDegrees && operands[0].text.includes('pi')) {
+    return INVALID_OPERAND;
+  }
   return {
     value: definition.apply(...operands.map(operand => operand.value)),
     text: definition.format(

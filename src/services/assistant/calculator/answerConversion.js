@@ -18,6 +18,10 @@ const REWRITES = [
   [/^(?:the )?(?:total )?(?:number|amount) of /, 'how many '],
   [/\b(?:a )?half (?:of )?(?:an? )?/, '0.5 '],
   [/\b(?:a )?quarter (?:of )?(?:an? )?/, '0.25 '],
+  [
+    /(\d+) ?(?:ft|feet|foot) (?:and )?(\d+) ?(?:inches|inch|in)\b(?= (?:to|in)\b|$)/,
+    (_match, feet, inches) => `${12 * feet + Number(inches)} inches`,
+  ],
 ];
 
 /** "how many feet are in a mile" names the target unit first. */

@@ -23,6 +23,8 @@ const REWRITES = [
     '',
   ],
   [/ (?:equals?|is)(?: what)?$|\bthe /g, ''],
+  [/[$£€](?=\d)/g, ''],
+  [/(?<![\d./])(\d+) (\d+\/\d+)/g, '($1 + $2)'],
   [/[−–—]|\b(?:minus|negative|take away)\b/g, '-'],
   [createPattern('^multiply @ (?:by|and|with) @$'), '$1 * $2'],
   [createPattern('^divide @ by @$'), '$1 / $2'],
@@ -50,6 +52,14 @@ const REWRITES = [
   [/ ?(?:%|per ?cent\b)/g, '%'],
   [createPattern('(?:square root(?: of)?|sqrt(?: of)?|√) ?@'), 'sqrt($1)'],
   [createPattern('cube root(?: of)? @'), 'cbrt($1)'],
+  [
+    createPattern(
+      `\\b(log|ln|sin|cos|tan)(?: of)? ?(${NUMBER})(?:°| degrees)?`,
+    ),
+    '$1($2)',
+  ],
+  [createPattern(`(${NUMBER})(?: ?!| factorial)`), 'factorial($1)'],
+  [createPattern('^what% of @ is @$'), '$2 / $1 * 100'],
   [createPattern('@% of @'), 'percentOf($1, $2)'],
   // As on a pocket calculator, "80 + 10%" adds a tenth of 80.
   [createPattern('^@ ?([+-]) ?@%$'), '$1 $2 percentOf($3, $1)'],

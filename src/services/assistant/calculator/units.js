@@ -83,7 +83,12 @@ const SPELLINGS_BY_MEASURE = {
     'gigabyte, gigabytes, gb',
     'terabyte, terabytes, tb',
   ],
-  energy: ['joule, joules, j', 'kilojoule, kilojoules, kj', 'kWh, kWh'],
+  energy: [
+    'joule, joules, j',
+    'kilojoule, kilojoules, kj',
+    'kWh, kWh',
+    'kilocalorie, kilocalories, kcal, calorie, calories',
+  ],
   power: [
     'watt, watts, w',
     'kilowatt, kilowatts, kw',
@@ -112,6 +117,7 @@ const CONVERT_UNITS = new Map([
   ['common year', ['year', 1]],
   // The month of `convert` has 30 days, which would give a year 12.17 months.
   ['month', ['year', 1 / 12]],
+  ['kilocalorie', ['joule', 4184]],
   // Speeds per hour convert as their distances do.
   ['mph', ['mile', 1]],
   ['km/h', ['kilometer', 1]],

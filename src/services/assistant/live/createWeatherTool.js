@@ -1,3 +1,4 @@
+import { convert } from 'convert';
 import { throwIfAborted } from '../../errors';
 import { runWithTimeout } from '../runWithTimeout';
 import { ensurePermission } from './ensurePermission';
@@ -12,6 +13,7 @@ const SNAPSHOT_MAX_AGE_MS = 10 * 60 * 1000;
 /** Two decimals of a degree locate the user to about 1 km. */
 const COORDINATE_DECIMALS = 2;
 
+const FAHRENHEIT_PATTERN = /\bfah?renheit\b|\bin °?f\b/i;
 const FORECAST_PATTERN = /\b(?:will|going to|later|tonight|forecast|chance)\b/i;
 
 const OUT_OF_SCOPE_TEXT =
@@ -25,7 +27,10 @@ function roundCoordinate(degrees) {
 }
 
 function describeWeather({ temperatureC, condition }, questionText) {
-  const text = `It is ${Math.round(temperatureC)}°C and ${condition} where you are.`;
+  const temperature = FAHRENHEIT_PATTERN.test(questionText)
+    ? `${Math.round(convert(temperatureC, 'celsius').to('fahrenheit'))}°F`
+    : `${Math.round(temperatureC)}°C`;
+  const text = `It is ${temperature} and ${condition} where you are.`;
   return FORECAST_PATTERN.test(questionText)
     ? `${text} I have no forecast for later.`
     : text;

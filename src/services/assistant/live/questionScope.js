@@ -27,7 +27,9 @@ const NON_PLACE_WORDS = createWordSet(`
   snow sun wind storm high low average exact air like look looks looking going
   doing say says supposed expected predicted nice good bad ok okay clear sunny
   rainy cold hot warm check show get give know need want find see latest daily
-  hourly walk run jog hike ride picnic commute hi hello hey should if so any
+  hourly walk run jog hike ride picnic commute hi hello hey should if so any hows
+  gonna lovely beautiful great fine awful terrible horrible severe extreme wet dry
+  actually really quick max min maximum minimum please thanks then there
 `);
 const PLACE_PREPOSITIONS = createWordSet('in at for near around over');
 const WEATHER_NOUNS = createWordSet('weather forecast temperature temp');

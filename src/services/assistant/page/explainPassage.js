@@ -61,7 +61,12 @@ export async function explainPassage(dictionary, request) {
   );
   const isShort = splitWords(passageText).length <= SHORT_PASSAGE_WORD_COUNT;
 
-  const definitions = defineTerms(isShort ? likelyTerms : hardTerms, maxLength);
+  const shortPassageTerms =
+    certainTerms.length > 0 ? certainTerms : likelyTerms;
+  const definitions = defineTerms(
+    isShort ? shortPassageTerms : hardTerms,
+    maxLength,
+  );
   if (definitions) {
     return definitions;
   }

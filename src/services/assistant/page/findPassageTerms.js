@@ -62,14 +62,26 @@ function isWrittenAsName(candidate, pageText) {
   );
 }
 
+/** A sense other than the `usualSense` must also lead every rival, since a long page shares terms with most. */
+function isSenseConfirmed([sense, ...rivals], usualSense) {
+  const rivalTermCount =
+    sense.gloss === usualSense.gloss
+      ? 0
+      : Math.max(1, ...rivals.map(rival => rival.sharedTermCount));
+  return sense.sharedTermCount - rivalTermCount >= CONFIRMING_TERM_COUNT;
+}
+
 /** Returns false when the page may well mean something that `sense` does not say. */
-function isSenseCertain(sense, { candidate, senseCount, pageText }) {
+function isSenseCertain(
+  sense,
+  { candidate, senseCount, pageText, isConfirmed },
+) {
   const isName =
     NAME_CATEGORIES.includes(sense.category) || isAbbreviation(sense);
   if (isName && !isCapitalized(candidate)) {
     return false;
   }
-  if (sense.sharedTermCount >= CONFIRMING_TERM_COUNT) {
+  if (isConfirmed) {
     return true;
   }
   // Two words can form an idiom by accident, as "green light" does on a page about leaves.
@@ -91,7 +103,8 @@ export async function findPassageTerms(dictionary, { passageText, pageText }) {
     if (entry.senses.length === 0) {
       return null;
     }
-    const [sense] = rankSenses(entry.senses, pageTerms);
+    const rankedSenses = rankSenses(entry.senses, pageTerms);
+    const [sense] = rankedSenses;
     const penalty = NOUN_CATEGORIES.includes(sense.category)
       ? 0
       : NON_NOUN_FREQUENCY_PENALTY;
@@ -103,6 +116,7 @@ export async function findPassageTerms(dictionary, { passageText, pageText }) {
       isCertain: isSenseCertain(sense, {
         candidate,
         senseCount: entry.senses.length,
+        isConfirmed: isSenseConfirmed(rankedSenses, entry.senses[0]),
         pageText,
       }),
     };

@@ -14,11 +14,11 @@ const ATTRIBUTE_FORMS = [
     /\d miles long|longest river \(\d/,
   ],
   [
-    /^(?:what is the )?boiling point of (.+)$|^(?:at )?what temperature does (.+) boil(?: at)?$/,
+    /^(?:what is the )?boiling (?:point|temperature) of (.+)$|^(?:at )?what temperature does (.+) boil(?: at)?$/,
     /boils (?:at|above) -?\d/,
   ],
   [
-    /^(?:what is the )?freezing point of (.+)$|^(?:at )?what temperature does (.+) freeze(?: at)?$/,
+    /^(?:what is the )?freezing (?:point|temperature) of (.+)$|^(?:at )?what temperature does (.+) freeze(?: at)?$/,
     /freezes [a-z ]*(?:at|below) -?\d/,
   ],
   [

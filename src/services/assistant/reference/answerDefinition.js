@@ -12,13 +12,13 @@ import {
 } from './senses';
 
 /** A second sense is given when its weight is this fraction of the first's or more. */
-const MIN_SECOND_SENSE_RATIO = 0.2;
+const MIN_SECOND_SENSE_RATIO = 0.3;
 
 /** Occurrences in about 100 million words, above which everyone knows a word. */
 const COMMON_WORD_FREQUENCY = 1000;
 
 const DIFFERENCE_PATTERN =
-  /^(?:what is )?(?:the )?difference between (.+) and (.+)$/;
+  /^(?:what is )?(?:the )?difference between (.+) and (.+)$|^(.+) (?:vs\.?|versus) (.+)$/;
 
 /** "What is the price" asks for a price, and "who is the pope" for an office holder. */
 function asksForParticular({ type, subject, isDefinite }, entry) {
@@ -76,7 +76,7 @@ export async function answerDefinition(
   const additions = first.remarks ? [` ${first.remarks}`] : [];
   if (
     second?.weight >= MIN_SECOND_SENSE_RATIO * first.weight &&
-    !isAbbreviation(first)
+    ![first, second].some(isAbbreviation)
   ) {
     const label = second.label === first.label ? 'or' : second.label;
     additions.push(`\n${formatSense({ ...second, label })}`);
@@ -90,7 +90,7 @@ export async function answerDifference(
   question,
   { pageTerms, maxLength },
 ) {
-  const subjects = question.match(DIFFERENCE_PATTERN)?.slice(1);
+  const subjects = question.match(DIFFERENCE_PATTERN)?.slice(1).filter(Boolean);
   if (!subjects) {
     return null;
   }

@@ -17,6 +17,18 @@ const INFLECTIONS = [
 /** One term shared with the page counts as much as this factor in a sense's weight. */
 const SHARED_TERM_FACTOR = 4;
 
+/** Terms that occur in glosses and on pages of any subject, and so suggest no sense. */
+const GENERIC_TERMS = new Set(
+  extractDistinctTerms(`
+    again alone also amount another back become between cannot cause change combine
+    come condition consist contain cross describe different each especially follow
+    form give great hold include involve large less like long make more most move
+    number occur only order other over part particular place produce provide relate
+    result same several small some something state such support take than then thing
+    through time together under usually very while within without work
+  `),
+);
+
 export function filterSenses(senses, categories) {
   return senses.filter(sense => categories.includes(sense.category));
 }
@@ -51,7 +63,10 @@ function countSharedTerms({ label, gloss, relatedWords }, pageTerms) {
   const labelTerms = extractDistinctTerms(label);
   return extractDistinctTerms(`${gloss} ${relatedWords}`).filter(
     term =>
-      term.length > 3 && pageTerms.has(term) && !labelTerms.includes(term),
+      term.length > 3 &&
+      pageTerms.has(term) &&
+      !GENERIC_TERMS.has(term) &&
+      !labelTerms.includes(term),
   ).length;
 }
 

@@ -10,7 +10,10 @@ const REPLACEMENTS = [
   [/\bww ?(1|2|ii?)\b/, 'world war $1'],
   [/^please,? |,? please$/g, ''],
   [/^(?:can|could|would|will) you (?:please )?/, ''],
-  [/^(?:tell me|do you know|i (?:need|want|would like) to know) (?!about)/, ''],
+  [
+    /^(?:tell me|do you know|i (?:need|want|would like) to know) (?!about|an? )/,
+    '',
+  ],
 ];
 
 /** Lowercases a question and removes its politeness and final punctuation. */

@@ -23,6 +23,11 @@ test.each([
   ['square root of 144', 'The square root of 144 = 12'],
   ['two hundred and five plus 1,200', '205 + 1200 = 1405'],
   ['average of 2, 4 and 9', '(2 + 4 + 9) ÷ 3 = 5'],
+  ['3 - 1 1/2', '3 - (1 + 1 ÷ 2) = 1.5'],
+  ['$45 / 3', '45 ÷ 3 = 15'],
+  ['3 + 5!', '3 + (5!) = 123'],
+  ['cos 60', 'Cos 60° = 0.5'],
+  ['log 1000', 'The base-10 logarithm of 1000 = 3'],
   ['1/2 divided by 1/4', '1 ÷ 2 ÷ (1 ÷ 4) = 2'],
 ])('"%s" gives %s', (question, expected) => {
   expect(answerCalculation(question)).toBe(expected);
@@ -45,6 +50,7 @@ test.each([
 
 test.each([
   ['5 miles to km', '5 miles = 8.04672 kilometers'],
+  ['5 ft 10 in to cm', '70 inches = 177.8 centimeters'],
   ['how many feet in a mile', '1 mile = 5280 feet'],
   ['how many months in a year', '1 year = 12 months'],
   ['how many ounces in a pound', '1 pound = 16 ounces'],
@@ -72,11 +78,12 @@ test.each([
   '42',
   '10 / 0',
   '-2^2',
-  '3 + 5!',
+  '2.5!',
+  'tan 90',
+  'sin(pi/2)',
   '2x - 3',
   '2 + 2 = 5',
   '3,5 + 1',
-  '1 1/2 + 1',
   '12/25/2024',
   'square root of -4',
   '3 apples + 4 pears',

@@ -150,3 +150,12 @@ test.each([
     source: 'weather',
   });
 });
+
+test('the temperature is in Fahrenheit when the question says so', async () => {
+  const { text } = await askWeather(
+    createTestServices(),
+    'hows the weather in Fahrenheit',
+  );
+
+  expect(text).toContain('64°F');
+});

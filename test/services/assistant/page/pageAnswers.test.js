@@ -26,6 +26,16 @@ describe('a question', () => {
     });
   });
 
+  test('about the page’s own jargon is not answered from the dictionary', async () => {
+    const { source } = await askAboutPage({
+      questionText: 'what is a trace',
+      pageText:
+        'The compiler records one trace for each hot loop. Every trace ends at a side exit. Types are fixed along a trace.',
+    });
+
+    expect(source).toBe('page');
+  });
+
   test('is not answered by the heading that repeats it', async () => {
     const { text } = await askAboutPage({ questionText: 'what causes rain' });
 
