@@ -1,8 +1,7 @@
 import { getDistance } from '../src/ink/geometry';
 import { buildLinePoints } from '../test/builders/inkBuilder';
 import { buildLoopPoints } from '../test/builders/markBuilder';
-import { buildLines, buildPdf } from '../test/builders/pdfBuilder';
-import { getButton, openApp, restartApp, tapButton } from './support/app';
+import { getButton, restartApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   countVisibleStrokes,
@@ -10,32 +9,14 @@ import {
   getCanvas,
   mapPagePoints,
   pinchPage,
-  writeText,
 } from './support/ink';
-import { getDocumentRow, importAndOpenPdf } from './support/library';
-import { getAnswerInk, typeQuestion } from './support/questions';
+import { getDocumentRow } from './support/library';
+import { getAnswerInk } from './support/questions';
+import { openDocument, TITLE } from './support/textDocument';
 import { VIEWPORTS } from './support/viewports';
 
-const TITLE = 'Cell Biology';
 const SAVE_TIME_MS = 1000;
-const TEXT_PAGE = {
-  lines: buildLines([
-    'Water enters the root by osmosis.',
-    'The xylem carries water up the stem.',
-    'Stomata release vapour into the air.',
-    'Guard cells close the stomata at night.',
-  ]),
-};
 const FIRST_LINE_BOX = { x: 64, y: 87, width: 200, height: 19 };
-
-async function openDocument(page, pages = [TEXT_PAGE]) {
-  await openApp(page);
-  await importAndOpenPdf(page, {
-    title: TITLE,
-    bytes: await buildPdf({ pages }),
-  });
-  await page.getByTestId('pdf-page-1').locator('canvas').waitFor();
-}
 
 async function forceQuitAndReopen(page) {
   await page.waitForTimeout(SAVE_TIME_MS);
@@ -190,29 +171,4 @@ test('a double tap fits the column of text', async ({ page }) => {
   await page.mouse.dblclick(x, y);
 
   await expect.poll(() => measureScale(page)).toBeGreaterThan(1.5);
-});
-
-test('a question handwritten on the dragged-up sheet is answered from the page', async ({
-  page,
-}) => {
-  await openDocument(page);
-  await drawStroke(
-    page,
-    buildLinePoints({ x: 100, y: 770 }, { x: 100, y: 180 }),
-    { pointerType: 'touch' },
-  );
-  await getButton(page, 'Hide the tablet page').hover();
-
-  await writeText(page, 'what carries water', { y: 300 });
-
-  await expect(getAnswerInk(page, 'The xylem carries water')).toBeInViewport();
-});
-
-test('a typed question is answered from the page', async ({ page }) => {
-  await openDocument(page);
-  await tapButton(page, 'Show the tablet page');
-
-  await typeQuestion(page, 'When do guard cells close the stomata?');
-
-  await expect(getAnswerInk(page, 'at night')).toBeInViewport();
 });

@@ -17,6 +17,7 @@ import {
 import { searchStrokes } from './strokeIndex';
 import {
   EMPTY_HISTORY,
+  getLastChange,
   pushEntry,
   redoEntry,
   removeHistoryItems,
@@ -70,19 +71,9 @@ export function createInkStore(database, stores) {
     cache.editPage(pageRef, editPage);
   }
 
-  /** Removes items from the page and the history, so that undo cannot restore them. */
-  function discardItems(pageRef, itemIds) {
-    const ids = new Set(Object.values(itemIds).flat());
-    applyChange(
-      pageRef,
-      page => removeItems(page, itemIds),
-      history => removeHistoryItems(history, ({ id }) => ids.has(id)),
-    );
-  }
-
-  /** Applies the undoable change `op` to `items`, { strokes, answers }. */
-  function commitEntry(op, pageRef, items) {
-    const entry = { op, pageRef: getPageRef(pageRef), ...items };
+  /** Applies the undoable change `op` with `fields`: { strokes, answers, changeId }. */
+  function commitEntry(op, pageRef, fields) {
+    const entry = { op, pageRef: getPageRef(pageRef), ...fields };
     applyChange(
       pageRef,
       page => applyEntry(page, entry),
@@ -90,12 +81,12 @@ export function createInkStore(database, stores) {
     );
   }
 
-  function replayEntry(entry, editPage, editHistory) {
-    if (!entry) {
-      return null;
-    }
-    applyChange(entry.pageRef, page => editPage(page, entry), editHistory);
-    return { pageRef: entry.pageRef, op: entry.op };
+  /** Replays the last change of `entries`, and returns the { pageRef, op } of each of its entries. */
+  function replayChange(entries, editPage, editHistory) {
+    return getLastChange(entries).map(entry => {
+      applyChange(entry.pageRef, page => editPage(page, entry), editHistory);
+      return { pageRef: entry.pageRef, op: entry.op };
+    });
   }
 
   const store = createStore((set, get) => ({
@@ -119,18 +110,15 @@ export function createInkStore(database, stores) {
       commitEntry('add', pageRef, { strokes: [], answers });
     },
 
-    eraseItems(pageRef, { strokeIds = [], answerIds = [] }) {
+    /** Consecutive calls with the same `changeId` are undone together. */
+    eraseItems(pageRef, { strokeIds = [], answerIds = [], changeId }) {
       const ids = new Set([...strokeIds, ...answerIds]);
       const page = getPage(pageRef);
       const strokes = getPageStrokes(page).filter(({ id }) => ids.has(id));
       const answers = page.answers.filter(({ id }) => ids.has(id));
       if (strokes.length + answers.length > 0) {
-        commitEntry('erase', pageRef, { strokes, answers });
+        commitEntry('erase', pageRef, { strokes, answers, changeId });
       }
-    },
-
-    consumeStrokes(pageRef, strokeIds) {
-      discardItems(pageRef, { strokeIds });
     },
 
     /** Inserts or replaces `answer`. It is not undoable. */
@@ -138,19 +126,25 @@ export function createInkStore(database, stores) {
       applyChange(getPageRef(answer), page => upsertAnswer(page, answer));
     },
 
+    /** Removes answers from the page and the history, so that undo cannot restore them. */
     removeAnswers(pageRef, answerIds) {
-      discardItems(pageRef, { answerIds });
+      applyChange(
+        pageRef,
+        page => removeItems(page, { answerIds }),
+        history =>
+          removeHistoryItems(history, ({ id }) => answerIds.includes(id)),
+      );
     },
 
     /** Returns { pageRef, op } of the undone change, or null when there is none. */
     undoChange(documentId) {
-      const entry = selectHistory(get(), documentId).undoEntries.at(-1);
-      return replayEntry(entry, revertEntry, undoEntry);
+      const { undoEntries } = selectHistory(get(), documentId);
+      return replayChange(undoEntries, revertEntry, undoEntry).at(-1) ?? null;
     },
 
     redoChange(documentId) {
-      const entry = selectHistory(get(), documentId).redoEntries.at(-1);
-      return replayEntry(entry, applyEntry, redoEntry);
+      const { redoEntries } = selectHistory(get(), documentId);
+      return replayChange(redoEntries, applyEntry, redoEntry)[0] ?? null;
     },
 
     findStrokesInBox(pageRef, box) {

@@ -1,5 +1,6 @@
 // A history is { undoEntries, redoEntries }, with the most recent entry last.
-// An entry is { op: 'add' | 'erase', pageRef, strokes, answers }.
+// An entry is { op: 'add' | 'erase', pageRef, strokes, answers }. A change that spans
+// pages has one entry for each, and they share a `changeId`.
 
 /** Older entries are discarded. */
 const MAX_ENTRY_COUNT = 100;
@@ -11,6 +12,15 @@ export function pushEntry({ undoEntries }, entry) {
     undoEntries: [...undoEntries, entry].slice(-MAX_ENTRY_COUNT),
     redoEntries: [],
   };
+}
+
+/** Returns the entries of the last change in `entries`, last first. */
+export function getLastChange(entries) {
+  const changeId = entries.at(-1)?.changeId;
+  const startIndex = changeId
+    ? entries.findLastIndex(entry => entry.changeId !== changeId) + 1
+    : -1;
+  return entries.slice(startIndex).reverse();
 }
 
 export function undoEntry({ undoEntries, redoEntries }) {

@@ -3,14 +3,17 @@
 import { createEraser } from '../../ink/hitTest';
 import { ERASER_RADIUS } from '../../ink/liveStroke';
 import { selectInkPage } from '../../stores/inkStore';
+import { eraseInk } from '../../stores/questions/savedAnswers';
 
 /** Fewer points than this are a tap and enclose nothing. */
 const MIN_LASSO_POINT_COUNT = 3;
 
-function startInk({ ink, pageRef, tool, color, width, onStrokeAdded }) {
+function startInk({ stores, pageRef, tool, color, width, onStrokeAdded }) {
   return {
     finish(points) {
-      const stroke = ink.addStroke(pageRef, { tool, color, width, points });
+      const stroke = stores.ink
+        .getState()
+        .addStroke(pageRef, { tool, color, width, points });
       if (stroke) {
         onStrokeAdded?.(stroke);
       }
@@ -29,7 +32,8 @@ function startLasso({ onLasso }) {
 }
 
 /** Hides items as they are hit, and erases them as one change at the end. */
-function startEraser({ ink, pageRef, scale, lookId, reveals, onHideItems }) {
+function startEraser({ stores, pageRef, scale, lookId, reveals, onHideItems }) {
+  const ink = stores.ink.getState();
   // An answer that is being written would be saved again by its next words.
   const answers = selectInkPage(ink, pageRef).answers.filter(
     ({ id }) => !reveals?.[id],
@@ -47,11 +51,10 @@ function startEraser({ ink, pageRef, scale, lookId, reveals, onHideItems }) {
       }
     },
     finish() {
-      const answerIds = answers
-        .map(({ id }) => id)
-        .filter(id => erasedIds.has(id));
-      const strokeIds = [...erasedIds].filter(id => !answerIds.includes(id));
-      ink.eraseItems(pageRef, { strokeIds, answerIds });
+      eraseInk(stores, pageRef, {
+        strokeIds: [...erasedIds],
+        answers: answers.filter(({ id }) => erasedIds.has(id)),
+      });
     },
   };
 }
@@ -69,7 +72,7 @@ const STARTERS = {
   read: startRead,
 };
 
-/** `options` are the props of InkCanvas, the state of the ink store as `ink`, and the page's `scale`. */
+/** `options` are the props of InkCanvas, the `stores`, and the page's `scale`. */
 export function startTool(options) {
   return STARTERS[options.tool](options);
 }

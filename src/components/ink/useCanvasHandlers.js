@@ -50,7 +50,7 @@ export function useCanvasHandlers(props) {
     props.onPenDown?.();
     const activeTool = startTool({
       ...props,
-      ink: stores.ink.getState(),
+      stores,
       scale,
       lookId,
       onHideItems: setHiddenIds,

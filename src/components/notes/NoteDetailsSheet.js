@@ -3,8 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, Text, View } from 'react-native';
 import { ANSWER_SOURCE_LABELS } from '../../constants/answerSources';
-import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
+import { useAnswerCopy } from '../../hooks/useAnswerCopy';
 import { useStyles } from '../../hooks/useStyles';
 import { GAP } from '../../theme/metrics';
 import { TYPOGRAPHY } from '../../theme/typography';
@@ -16,16 +15,10 @@ import { WeatherCredit } from './WeatherCredit';
 
 /** The whole question and answer of `note`, with Copy and Delete. */
 export function NoteDetailsSheet({ note, onDelete, onClose }) {
-  const { clipboard } = useServices();
-  const { showToast } = useToast();
+  const copyAnswer = useAnswerCopy();
   const styles = useStyles(createStyles);
   const pageLabel = useNotePageLabel(note);
   const dateLabel = format(note.createdAt, 'PPp');
-
-  async function copyAnswer() {
-    await clipboard.copyText(note.answerText);
-    showToast({ tone: 'success', title: 'Answer copied' });
-  }
 
   function closeAndDelete() {
     onClose();
@@ -64,7 +57,7 @@ export function NoteDetailsSheet({ note, onDelete, onClose }) {
           variant="tinted"
           icon={Copy}
           label="Copy answer"
-          onPress={copyAnswer}
+          onPress={() => copyAnswer(note.answerText)}
           style={styles.action}
         />
       </View>

@@ -1,4 +1,3 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -6,13 +5,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { ANSWER_SOURCE_LABELS } from '../../constants/answerSources';
-import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
-import { useToast } from '../../context/ToastContext';
+import { useAnswerCopy } from '../../hooks/useAnswerCopy';
 import { useStyles } from '../../hooks/useStyles';
 import {
   createRepeatedQuestion,
-  eraseAnswer,
+  eraseInk,
   readAnswerText,
 } from '../../stores/questions/savedAnswers';
 import { TYPOGRAPHY } from '../../theme/typography';
@@ -25,8 +23,7 @@ export function AnswerMenu({ answerInk, getPageText, onClose }) {
   const { text, source, question } = answerInk.caption;
   const styles = useStyles(createStyles);
   const stores = useStores();
-  const { clipboard } = useServices();
-  const { showToast } = useToast();
+  const copyAnswer = useAnswerCopy();
   const [editedText, setEditedText] = useState(null);
 
   function askAgain(questionText) {
@@ -40,19 +37,14 @@ export function AnswerMenu({ answerInk, getPageText, onClose }) {
     });
   }
 
-  async function copyAnswer() {
+  async function closeAndCopy() {
     onClose();
-    await clipboard.copyText(await readAnswerText(stores, answerInk));
-    showToast({
-      title: 'Answer copied',
-      icon: ClipboardCheck,
-      tone: 'success',
-    });
+    copyAnswer(await readAnswerText(stores, answerInk));
   }
 
   function deleteAnswer() {
     onClose();
-    eraseAnswer(stores, answerInk);
+    eraseInk(stores, answerInk, { answers: [answerInk] });
   }
 
   if (editedText !== null) {
@@ -87,7 +79,7 @@ export function AnswerMenu({ answerInk, getPageText, onClose }) {
           hasDivider
           onPress={() => askAgain(question.questionText)}
         />
-        <ListRow icon={Copy} title="Copy" hasDivider onPress={copyAnswer} />
+        <ListRow icon={Copy} title="Copy" hasDivider onPress={closeAndCopy} />
         <ListRow
           icon={Trash2}
           tone="danger"

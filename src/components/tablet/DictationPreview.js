@@ -26,7 +26,7 @@ export function DictationPreview({ pageRef, size, text, onLineChange }) {
     cursorY,
     getBottom(column) - COVERED_LINE_COUNT * LINE_HEIGHT - textHeight,
   );
-  const lastLineY = top + textHeight + (COVERED_LINE_COUNT - 1) * LINE_HEIGHT;
+  const lastLineY = top + textHeight;
 
   useEffect(() => onLineChange(lastLineY), [onLineChange, lastLineY]);
 

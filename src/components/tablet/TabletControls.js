@@ -12,8 +12,14 @@ import { WritingControls } from './WritingControls';
 /**
  * The row with the keyboard button and the pager, which give way to Finish and Stop
  * during an answer. On a wide screen, `children` stand in the middle of the row.
+ * `extraButton` stands beside the keyboard button.
  */
-export function TabletControls({ notebookRef, getPageText, children }) {
+export function TabletControls({
+  notebookRef,
+  getPageText,
+  extraButton,
+  children,
+}) {
   const askQuestion = useQuestionsStore(state => state.askQuestion);
   const isAnswering = useQuestionsStore(
     state => selectActiveQuestion(state, notebookRef)?.surface === 'tablet',
@@ -34,12 +40,13 @@ export function TabletControls({ notebookRef, getPageText, children }) {
       ) : (
         <>
           <View style={styles.start}>
-            <Toolbar aria-label="Keyboard">
+            <Toolbar aria-label="Input">
               <IconButton
                 icon={Keyboard}
                 label="Type a question"
                 onPress={() => setIsTyping(true)}
               />
+              {extraButton}
             </Toolbar>
           </View>
           {children}

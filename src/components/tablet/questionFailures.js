@@ -4,7 +4,8 @@ const UNAVAILABLE_TITLE = 'Assistant unavailable on this device';
 const FAILURES = {
   'assistant-unavailable': {
     title: UNAVAILABLE_TITLE,
-    message: 'Definitions, sums, weather and your schedule still work.',
+    message:
+      'That one needs a language model. Most definitions and sums, weather and your schedule work without it.',
     action: 'setUp',
   },
   'assistant-disabled': {

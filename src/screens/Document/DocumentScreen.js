@@ -14,7 +14,7 @@ import { DocumentPager } from './pager/DocumentPager';
 import { GoToPageSheet } from './pager/GoToPageSheet';
 import { SearchSheet } from './search/SearchSheet';
 import { useDocumentSearch } from './search/useDocumentSearch';
-import { useOpenDocument } from './useOpenDocument';
+import { useDocumentSession } from './useDocumentSession';
 import { Workspace } from './Workspace';
 import { getColumnLayout } from './workspaceLayout';
 
@@ -32,9 +32,9 @@ export function DocumentScreen({ navigation, route }) {
 }
 
 function DocumentContent({ document, navigation }) {
-  const openDocument = useOpenDocument(document);
-  const { reader, error, retryOpening } = openDocument;
-  const search = useDocumentSearch(openDocument);
+  const documentSession = useDocumentSession(document);
+  const { reader, error, retryOpening } = documentSession;
+  const search = useDocumentSearch(documentSession);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const { pagerPlacement } = getColumnLayout(
@@ -44,7 +44,7 @@ function DocumentContent({ document, navigation }) {
 
   const pager = (
     <DocumentPager
-      openDocument={openDocument}
+      documentSession={documentSession}
       isFloating={pagerPlacement !== 'titleBar'}
       onLabelPress={() => setIsGoToPageOpen(true)}
     />
@@ -76,13 +76,17 @@ function DocumentContent({ document, navigation }) {
         />
       </TitleBar>
       {reader ? (
-        <Workspace openDocument={openDocument} search={search} pager={pager} />
+        <Workspace
+          documentSession={documentSession}
+          search={search}
+          pager={pager}
+        />
       ) : (
         <OpeningStatus error={error} onRetry={retryOpening} />
       )}
       <SearchSheet search={search} pageCount={document.pageCount} />
       <GoToPageSheet
-        openDocument={openDocument}
+        documentSession={documentSession}
         isOpen={isGoToPageOpen}
         onClose={() => setIsGoToPageOpen(false)}
       />

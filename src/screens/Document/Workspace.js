@@ -13,8 +13,8 @@ import { useTools } from './tools/useTools';
 import { useFocusedNote } from './useFocusedNote';
 import { getWorkspaceLayout } from './workspaceLayout';
 
-function Panes({ size, openDocument, search, pager }) {
-  const { document, questionContext } = openDocument;
+function Panes({ size, documentSession, search, pager }) {
+  const { document, questionContext } = documentSession;
   const { notebookRef } = questionContext;
   const safeInsets = useSafeAreaInsets();
   const focusedNote = useFocusedNote(notebookRef);
@@ -44,7 +44,7 @@ function Panes({ size, openDocument, search, pager }) {
   return (
     <>
       <PdfPane
-        openDocument={openDocument}
+        documentSession={documentSession}
         layout={layout}
         tools={tools}
         search={search}
@@ -60,7 +60,7 @@ function Panes({ size, openDocument, search, pager }) {
         pager={pager}
       />
       <TabletPane
-        openDocument={openDocument}
+        documentSession={documentSession}
         layout={layout}
         sheet={sheet}
         tool={tools.tool}

@@ -6,7 +6,7 @@ import { getDocumentPath } from '../../services/storage/documentFiles';
 import { usePdfReader } from './usePdfReader';
 
 /** Opens `document`, and returns what the parts of the screen need of it and its current page. */
-export function useOpenDocument(document) {
+export function useDocumentSession(document) {
   const { id: documentId, lastPage: pageNumber } = document;
   const path = getDocumentPath(useServices().fileSystem, document);
   const { reader, error, retryOpening } = usePdfReader(path);

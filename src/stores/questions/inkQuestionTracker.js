@@ -36,6 +36,8 @@ export function createInkQuestionTracker(
   let continuationRegion = null;
   let controller = null;
   let isRestartDue = false;
+  /** The question whose countdown has ended, until it is answered or read again. */
+  let waitingQuestion = null;
 
   function getInkPage(inkState) {
     return selectInkPage(inkState, pageRef);
@@ -76,6 +78,7 @@ export function createInkQuestionTracker(
       reportFailure('uncertain-reading', question);
       return;
     }
+    waitingQuestion = question;
     await askQuestion(question, { signal });
   }
 
@@ -87,6 +90,7 @@ export function createInkQuestionTracker(
 
   async function restartCountdown() {
     cancelCountdown();
+    waitingQuestion = null;
     const strokes = getPageStrokes(getInkPage(stores.ink.getState())).filter(
       ({ id }) => strokeIds.has(id),
     );
@@ -110,6 +114,7 @@ export function createInkQuestionTracker(
       }
     }
     if (!signal.aborted) {
+      waitingQuestion = null;
       continuationRegion = getSameLineRegion(countdown.box);
       cancelCountdown();
     }
@@ -136,6 +141,10 @@ export function createInkQuestionTracker(
       const strokeBox = expandBox(getStrokesBox([stroke]), stroke.width);
       if (continuationRegion && !intersectsBox(continuationRegion, strokeBox)) {
         strokeIds.clear();
+        // Pen-down withdrew it, but the stroke starts another question.
+        if (waitingQuestion) {
+          askQuestion(waitingQuestion);
+        }
       }
       strokeIds.add(stroke.id);
       isRestartDue = true;

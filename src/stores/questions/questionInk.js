@@ -35,13 +35,12 @@ function convertToStrokes(answerInk, lookId) {
   }));
 }
 
-/** Removes the question's ink from its page, and returns the strokes that dissolve. */
+/** Removes the question's ink from its page, and returns the strokes that dissolve. Undo restores handwriting. */
 export function removeQuestionInk(stores, { pageRef, strokes, replacedInk }) {
   if (strokes) {
-    stores.ink.getState().consumeStrokes(
-      pageRef,
-      strokes.map(({ id }) => id),
-    );
+    stores.ink
+      .getState()
+      .eraseItems(pageRef, { strokeIds: strokes.map(({ id }) => id) });
     return strokes;
   }
   if (replacedInk) {

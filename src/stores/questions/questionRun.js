@@ -6,7 +6,7 @@ import { DISSOLVE_DURATION_MS } from '../../constants/timing';
 import { createPlayback } from './answerPlayback';
 import { createAnswerRecord } from './answerRecord';
 import { removeQuestionInk } from './questionInk';
-import { createRepeatedQuestion } from './savedAnswers';
+import { createRepeatedQuestion, loadAnswerPages } from './savedAnswers';
 import { isPageDeleted, loadCurrentPage } from './tabletPages';
 
 function getMaxLength({ kind, marginBox }) {
@@ -124,6 +124,9 @@ export function createQuestionRun(stores, responder, askedQuestion, listener) {
         question.notebookRef,
       );
       question = { pageRef: currentPageRef, ...question };
+      if (question.replacedInk) {
+        await loadAnswerPages(stores, question.replacedInk);
+      }
       const request = await createRequest(stores, question, history);
       await responder.answerRequest(request, { signal, onText: receiveText });
       if (!signal.aborted) {

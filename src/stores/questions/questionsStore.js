@@ -68,7 +68,7 @@ export function createQuestionsStore(stores, services) {
     reportFailure,
     reportPenDown,
     dismissFailure: () => store.setState({ failure: null }),
-    finishAnswer: () => activeRun?.finishAnswer(),
+    finishAnswer,
     stopAnswer: () => activeRun?.stopAnswer(),
     /** Sets the size that a page of the document takes when it is first written. */
     setBlankPageSize: (documentId, size) =>
@@ -93,6 +93,14 @@ export function createQuestionsStore(stores, services) {
     if (store.getState().activeQuestion?.isFollowed) {
       updateActiveQuestion({ isFollowed: false });
     }
+  }
+
+  /** The page that is being read stays in view. */
+  function finishAnswer() {
+    if (store.getState().activeQuestion?.phase === 'writing') {
+      updateActiveQuestion({ isFollowed: false });
+    }
+    activeRun?.finishAnswer();
   }
 
   function showDissolvingInk(dissolvingInk) {

@@ -1,5 +1,6 @@
 // Operations on a whole answer, given any one of its segments.
-import { getPageRef } from '../../services/storage/pageRefs';
+import { v4 as createId } from 'uuid';
+import { createPdfPageRef, getPageRef } from '../../services/storage/pageRefs';
 import { selectInkPage } from '../inkStore';
 
 /** Returns the { pageRef, answerIds } of each page that holds a part of the answer. */
@@ -21,19 +22,48 @@ export function removeAnswer(stores, answerInk) {
   }
 }
 
-/** Removes the answer's ink as the eraser would, so that undo restores it. */
-export async function eraseAnswer(stores, answerInk) {
-  const { loadPage, eraseItems } = stores.ink.getState();
-  for (const { pageRef, answerIds } of listAnswerPages(answerInk)) {
-    await loadPage(pageRef);
-    eraseItems(pageRef, { answerIds });
+export function loadAnswerPages(stores, answerInk) {
+  const { loadPage } = stores.ink.getState();
+  return Promise.all(
+    listAnswerPages(answerInk).map(({ pageRef }) => loadPage(pageRef)),
+  );
+}
+
+/** Returns the { pageRef, answerIds } of the numbered marker that points to the answer, in a list. */
+async function listMarkerPages(stores, { documentId, page, noteId, caption }) {
+  if (!caption?.question.markerNumber) {
+    return [];
+  }
+  const pageRef = createPdfPageRef(documentId, page);
+  await stores.ink.getState().loadPage(pageRef);
+  const answerIds = selectInkPage(stores.ink.getState(), pageRef)
+    .answers.filter(marker => marker.noteId === noteId)
+    .map(({ id }) => id);
+  return [{ pageRef, answerIds }];
+}
+
+/** Erases strokes and `answers` of a page at once, then the rest of those answers, as one undoable change. */
+export async function eraseInk(stores, pageRef, { strokeIds, answers }) {
+  const { eraseItems } = stores.ink.getState();
+  const changeId = createId();
+  eraseItems(pageRef, {
+    strokeIds,
+    answerIds: answers.map(({ id }) => id),
+    changeId,
+  });
+  for (const answerInk of answers) {
+    await loadAnswerPages(stores, answerInk);
+    const markerPages = await listMarkerPages(stores, answerInk);
+    for (const part of [...listAnswerPages(answerInk), ...markerPages]) {
+      eraseItems(part.pageRef, { answerIds: part.answerIds, changeId });
+    }
   }
 }
 
 export async function readAnswerText(stores, answerInk) {
   const segments = [];
+  await loadAnswerPages(stores, answerInk);
   for (const { pageRef, answerIds } of listAnswerPages(answerInk)) {
-    await stores.ink.getState().loadPage(pageRef);
     const { answers } = selectInkPage(stores.ink.getState(), pageRef);
     segments.push(...answers.filter(({ id }) => answerIds.includes(id)));
   }

@@ -5,7 +5,7 @@ import { growPageSize } from '../../ink/tabletPageSize';
 import { ServiceError } from '../../services/errors';
 import { createTabletPageRef } from '../../services/storage/pageRefs';
 import { selectDocument } from '../documentsStore';
-import { selectInkPage } from '../inkStore';
+import { getPageStrokes, selectInkPage } from '../inkStore';
 import { findPagePosition, selectNotebook } from '../notebooksStore';
 
 /** Letters stand on the rule below their line, and descend this far past it. */
@@ -65,11 +65,25 @@ export function fitPageToStroke(stores, stroke, blankPageSize) {
   }
 }
 
+/** A page that was written once counts only when it is loaded and has been emptied. */
+function isPageBlank(stores, notebookRef, { index, size }) {
+  const inkPage = selectInkPage(
+    stores.ink.getState(),
+    createTabletPageRef(notebookRef, index),
+  );
+  return (
+    size === null ||
+    (inkPage.status === 'ready' &&
+      inkPage.answers.length === 0 &&
+      getPageStrokes(inkPage).length === 0)
+  );
+}
+
 /** Returns the ref of a blank page directly after `pageRef`, and adds one if needed. */
 export function ensureBlankPageAfter(stores, pageRef) {
   const nextPage = findPage(stores, pageRef, 1);
   const pageIndex =
-    nextPage?.size === null
+    nextPage && isPageBlank(stores, pageRef, nextPage)
       ? nextPage.index
       : stores.notebooks
           .getState()

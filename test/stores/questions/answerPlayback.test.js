@@ -111,3 +111,11 @@ test('the page does not turn once the user writes on it', async () => {
 
   expect(getNotebook(session).currentIndex).toBe(0);
 });
+
+test('Finish stays on the page that is being read', async () => {
+  await receiveAnswer(session, LONG_ANSWER);
+
+  session.actions.finishAnswer();
+
+  expect(getNotebook(session).currentIndex).toBe(0);
+});

@@ -187,3 +187,26 @@ test('leaving Ask during the countdown asks nothing', async () => {
 
   expect(session.responder.requests).toEqual([]);
 });
+
+test('undo brings back the handwriting of an answered question', async () => {
+  const stroke = drawWord();
+  await advanceClock(1500);
+  session.responder.completeAnswer('Paris.');
+  await advanceClock();
+
+  session.actions.undoChange(null);
+
+  expect(await loadStrokes(session, HOME_PAGE_REF)).toEqual([stroke]);
+});
+
+test('a waiting question is still asked when the next one is begun elsewhere', async () => {
+  drawWord();
+  await advanceClock(1500);
+
+  drawWord({ y: 500 });
+  await advanceClock(100);
+
+  expect(getQuestionState(session).activeQuestion).toMatchObject({
+    phase: 'thinking',
+  });
+});

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Pager } from '../../../components/common/Pager';
 import { GAP } from '../../../theme/metrics';
 
-export function DocumentPager({ openDocument, isFloating, onLabelPress }) {
-  const { document, pageNumber, goToPage } = openDocument;
+export function DocumentPager({ documentSession, isFloating, onLabelPress }) {
+  const { document, pageNumber, goToPage } = documentSession;
   const { pageCount } = document;
 
   return (

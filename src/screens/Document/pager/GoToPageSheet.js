@@ -22,8 +22,8 @@ function useOutline(reader) {
   return outline;
 }
 
-export function GoToPageSheet({ openDocument, isOpen, onClose }) {
-  const { document, reader, pageNumber, goToPage } = openDocument;
+export function GoToPageSheet({ documentSession, isOpen, onClose }) {
+  const { document, reader, pageNumber, goToPage } = documentSession;
   const outline = useOutline(reader);
   const currentEntry = outline.findLast(
     entry => entry.pageNumber <= pageNumber,

@@ -10,7 +10,7 @@ const MAX_PIXEL_COUNT = Platform.select({ android: 6.5e6, default: 24e6 });
 
 /** A page that is rasterized at `rasterWidth` pt, and scaled to `width` page units. */
 function PageRaster({
-  openDocument,
+  documentSession,
   pageNumber,
   rasterWidth,
   width,
@@ -19,7 +19,7 @@ function PageRaster({
   onError,
 }) {
   const { PdfPageView } = useServices();
-  const size = usePdfPage(openDocument.reader, pageNumber)?.size;
+  const size = usePdfPage(documentSession.reader, pageNumber)?.size;
   if (!size) {
     return null;
   }
@@ -39,7 +39,7 @@ function PageRaster({
       ]}
     >
       <PdfPageView
-        path={openDocument.path}
+        path={documentSession.path}
         pageNumber={pageNumber}
         {...rasterSize}
         onLoad={onLoad}
@@ -66,7 +66,7 @@ function SharpRasters({ sharpWidth, ...rasterProps }) {
  * Draws `page`, in page units. Once it has loaded, its two neighbours load
  * unseen, so that a page turn only changes which one is visible.
  */
-export function PageRasters({ openDocument, page, viewport, onError }) {
+export function PageRasters({ documentSession, page, viewport, onError }) {
   const { pageNumber, size } = page;
   const { fitScale } = viewport.layout;
   const [loadedPageNumbers, setLoadedPageNumbers] = useState(() => new Set());
@@ -82,14 +82,16 @@ export function PageRasters({ openDocument, page, viewport, onError }) {
     loadedPageNumbers.has(pageNumber) ? [-1, 0, 1] : [0]
   )
     .map(offset => pageNumber + offset)
-    .filter(number => number >= 1 && number <= openDocument.reader.pageCount);
+    .filter(
+      number => number >= 1 && number <= documentSession.reader.pageCount,
+    );
 
   return (
     <View aria-hidden style={styles.paper}>
       {mountedPageNumbers.map(number => (
         <PageRaster
           key={number}
-          openDocument={openDocument}
+          documentSession={documentSession}
           pageNumber={number}
           rasterWidth={fitWidth}
           width={size.width}
@@ -103,7 +105,7 @@ export function PageRasters({ openDocument, page, viewport, onError }) {
       {sharpWidth !== null && (
         <SharpRasters
           key={pageNumber}
-          openDocument={openDocument}
+          documentSession={documentSession}
           pageNumber={pageNumber}
           sharpWidth={sharpWidth}
           width={size.width}

@@ -19,7 +19,7 @@ const MAX_RESTING_ZOOM = 1.05;
 
 /** One PDF page with its ink, its highlights and the AI button. */
 export function PdfCanvas({
-  openDocument,
+  documentSession,
   page,
   layout,
   tools,
@@ -27,7 +27,7 @@ export function PdfCanvas({
   focusedNote,
   onPageError,
 }) {
-  const { document, reader, askAboutPage, goToPage } = openDocument;
+  const { document, reader, askAboutPage, goToPage } = documentSession;
   const { pageNumber, size } = page;
   const { lookId } = useAppearance();
   const reveals = useQuestionsStore(state => state.reveals);
@@ -87,7 +87,7 @@ export function PdfCanvas({
         background={
           <>
             <PageRasters
-              openDocument={openDocument}
+              documentSession={documentSession}
               page={page}
               viewport={viewport}
               onError={onPageError}

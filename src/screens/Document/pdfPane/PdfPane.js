@@ -7,8 +7,8 @@ import { PdfCanvas } from './PdfCanvas';
 import { usePdfPage } from './usePdfPage';
 
 /** Shows the current PDF page, or says that this one page cannot be shown. */
-export function PdfPane({ openDocument, layout, ...canvasProps }) {
-  const page = usePdfPage(openDocument.reader, openDocument.pageNumber);
+export function PdfPane({ documentSession, layout, ...canvasProps }) {
+  const page = usePdfPage(documentSession.reader, documentSession.pageNumber);
   const [failedPageNumbers, setFailedPageNumbers] = useState([]);
 
   if (page && (!page.size || failedPageNumbers.includes(page.pageNumber))) {
@@ -25,7 +25,7 @@ export function PdfPane({ openDocument, layout, ...canvasProps }) {
           <Button
             label="Try again"
             variant="tinted"
-            onPress={openDocument.retryOpening}
+            onPress={documentSession.retryOpening}
           />
         </EmptyState>
       </View>
@@ -35,7 +35,7 @@ export function PdfPane({ openDocument, layout, ...canvasProps }) {
     <View style={layout.pdfPaneSize}>
       {page && (
         <PdfCanvas
-          openDocument={openDocument}
+          documentSession={documentSession}
           page={page}
           layout={layout}
           onPageError={pageNumber =>

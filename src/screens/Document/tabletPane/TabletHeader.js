@@ -32,6 +32,7 @@ function SheetHandle({ sheet }) {
 }
 
 export function TabletHeader({
+  title,
   layout,
   sheet,
   isSummarizing,
@@ -65,7 +66,7 @@ export function TabletHeader({
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={[TYPOGRAPHY.rowTitle, { color: pageColors.userInk }]}
             >
-              Ask about this page
+              {title}
             </Text>
           </View>
           <View style={styles.buttonGround}>

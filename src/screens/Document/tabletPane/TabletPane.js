@@ -1,10 +1,15 @@
-import { useEffect } from 'react';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/common/IconButton';
 import { TabletControls } from '../../../components/tablet/TabletControls';
 import { TabletPage } from '../../../components/tablet/TabletPage';
 import { useDictation } from '../../../components/voice/useDictation';
 import { VoiceOverlay } from '../../../components/voice/VoiceOverlay';
-import { useQuestionsStore } from '../../../context/StoresContext';
+import {
+  useQuestionsStore,
+  useSettingsStore,
+} from '../../../context/StoresContext';
 import { selectActiveQuestion } from '../../../stores/questions/questionsStore';
 import { GUTTER } from '../../../theme/metrics';
 import { TabletFrame } from './TabletFrame';
@@ -13,17 +18,36 @@ import { TabletHeader } from './TabletHeader';
 /** How far the voice card reaches above the controls that it replaces. */
 const VOICE_CARD_OVERHANG = 155;
 
+/** With the read tool a finger scrolls, but a stylus can still write. */
+function getTabletTool(tool, inputMode) {
+  return tool === 'eraser' || (tool === 'read' && inputMode === 'finger')
+    ? tool
+    : 'pen';
+}
+
 /** The tablet pages of the current PDF page: a sheet over the PDF, or a column beside it. */
-export function TabletPane({ openDocument, layout, sheet, tool, focusedNote }) {
-  const { questionContext, askAboutPage } = openDocument;
+export function TabletPane({
+  documentSession,
+  layout,
+  sheet,
+  tool,
+  focusedNote,
+}) {
+  const { questionContext, askAboutPage } = documentSession;
   const { notebookRef } = questionContext;
   const { isTabletVisible, tabletInsets } = layout;
   const { setPosition } = sheet;
   const isSummarizing = useQuestionsStore(
     state => selectActiveQuestion(state, notebookRef)?.kind === 'summary',
   );
+  const writeDictation = useQuestionsStore(state => state.writeDictation);
+  const inputMode = useSettingsStore(settings => settings.inputMode);
+  const [isWriting, setIsWriting] = useState(false);
   const dictation = useDictation({
-    onText: questionText => askAboutPage({ kind: 'voice', questionText }),
+    onText: text =>
+      isWriting
+        ? writeDictation(notebookRef, text)
+        : askAboutPage({ kind: 'voice', questionText: text }),
   });
 
   function summarizePage() {
@@ -47,6 +71,7 @@ export function TabletPane({ openDocument, layout, sheet, tool, focusedNote }) {
         rise={sheet.rise}
         header={
           <TabletHeader
+            title={isWriting ? 'Write your notes' : 'Ask about this page'}
             layout={layout}
             sheet={sheet}
             isSummarizing={isSummarizing}
@@ -57,8 +82,8 @@ export function TabletPane({ openDocument, layout, sheet, tool, focusedNote }) {
       >
         <TabletPage
           {...questionContext}
-          mode="ask"
-          tool={tool === 'eraser' ? 'eraser' : 'pen'}
+          mode={isWriting ? 'write' : 'ask'}
+          tool={getTabletTool(tool, inputMode)}
           insets={tabletInsets}
           hiddenHeight={
             layout.hiddenTabletHeight +
@@ -79,10 +104,23 @@ export function TabletPane({ openDocument, layout, sheet, tool, focusedNote }) {
             },
           ]}
         >
-          <TabletControls {...questionContext} />
+          <TabletControls
+            {...questionContext}
+            extraButton={
+              <IconButton
+                icon={PenLine}
+                label="Write without asking"
+                isActive={isWriting}
+                onPress={() => setIsWriting(!isWriting)}
+              />
+            }
+          />
         </View>
       )}
-      <VoiceOverlay dictation={dictation} confirmLabel="Ask" />
+      <VoiceOverlay
+        dictation={dictation}
+        confirmLabel={isWriting ? 'Done' : 'Ask'}
+      />
     </View>
   );
 }

@@ -1,0 +1,24 @@
+import { buildLines, buildPdf } from '../../test/builders/pdfBuilder';
+import { openApp } from './app';
+import { importAndOpenPdf } from './library';
+
+export const TITLE = 'Cell Biology';
+
+const TEXT_PAGE = {
+  lines: buildLines([
+    'Water enters the root by osmosis.',
+    'The xylem carries water up the stem.',
+    'Stomata release vapour into the air.',
+    'Guard cells close the stomata at night.',
+  ]),
+};
+
+/** Launches the app, and opens a new document with `pages`. */
+export async function openDocument(page, pages = [TEXT_PAGE]) {
+  await openApp(page);
+  await importAndOpenPdf(page, {
+    title: TITLE,
+    bytes: await buildPdf({ pages }),
+  });
+  await page.getByTestId('pdf-page-1').locator('canvas').waitFor();
+}
