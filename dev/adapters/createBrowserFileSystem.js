@@ -7,12 +7,26 @@ import { createStore, delMany, get, keys, set, update } from 'idb-keyval';
 export function createBrowserFileSystem() {
   const store = createStore('quillback-files', 'files');
 
-  async function readBlob(path) {
+  /** pdf.js reads hundreds of ranges of one file, and a look-up for each is slow. */
+  const blobPromises = new Map();
+
+  async function loadBlob(path) {
     const parts = await get(path, store);
     if (!parts) {
       throw new Error(`path ${path} does not exist`);
     }
     return new Blob(parts);
+  }
+
+  function readBlob(path) {
+    if (!blobPromises.has(path)) {
+      blobPromises.set(path, loadBlob(path));
+    }
+    return blobPromises.get(path);
+  }
+
+  function clearBlobCache() {
+    blobPromises.clear();
   }
 
   return {
@@ -32,9 +46,12 @@ export function createBrowserFileSystem() {
       return new Uint8Array(await range.arrayBuffer());
     },
 
-    writeFile: (path, bytes) => set(path, [new Blob([bytes])], store),
+    writeFile: (path, bytes) =>
+      set(path, [new Blob([bytes])], store).then(clearBlobCache),
     appendFile: (path, bytes) =>
-      update(path, (parts = []) => [...parts, new Blob([bytes])], store),
+      update(path, (parts = []) => [...parts, new Blob([bytes])], store).then(
+        clearBlobCache,
+      ),
 
     async deleteFile(path) {
       const filePaths = await keys(store);
@@ -42,6 +59,7 @@ export function createBrowserFileSystem() {
         filePaths.filter(filePath => `${filePath}/`.startsWith(`${path}/`)),
         store,
       );
+      clearBlobCache();
     },
 
     // IndexedDB has neither directories nor backups.

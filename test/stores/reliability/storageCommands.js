@@ -82,7 +82,10 @@ export const COMMANDS = {
     await jest.advanceTimersByTimeAsync(0);
 
     const answer = (await loadInkPage(session, pageRef)).answers.at(-1);
-    discardItems(model, item => strokes.some(({ id }) => id === item.id));
+    commitChange(
+      model,
+      ...model.items.filter(item => strokes.some(({ id }) => id === item.id)),
+    );
     model.items.push(
       { id: answer.id, type: 'answer', pageRef },
       { id: answer.noteId, type: 'note', pageRef },

@@ -1,4 +1,5 @@
 // The expected content of the stores: a flat list of items { id, type, pageRef }.
+// An undo or redo entry is the list of the items that it changed.
 import { getPageKey } from '../../../src/services/storage/pageRefs';
 
 export function createModel(pageRefs) {
@@ -17,7 +18,7 @@ export function getCurrentInk(model) {
   );
 }
 
-function isInCurrentDocument(model, { pageRef }) {
+function isInCurrentDocument(model, [{ pageRef }]) {
   return pageRef.documentId === model.currentPageRef.documentId;
 }
 
@@ -28,9 +29,9 @@ function toggleItem(model, item) {
     : [...model.items, item];
 }
 
-export function commitChange(model, item) {
-  toggleItem(model, item);
-  model.undoEntries.push(item);
+export function commitChange(model, ...items) {
+  items.forEach(item => toggleItem(model, item));
+  model.undoEntries.push(items);
   model.redoEntries = model.redoEntries.filter(
     entry => !isInCurrentDocument(model, entry),
   );
@@ -42,15 +43,16 @@ export function moveLastEntry(model, sourceEntries, targetEntries) {
     isInCurrentDocument(model, entry),
   );
   if (index !== -1) {
-    const [item] = sourceEntries.splice(index, 1);
-    toggleItem(model, item);
-    targetEntries.push(item);
+    const [items] = sourceEntries.splice(index, 1);
+    items.forEach(item => toggleItem(model, item));
+    targetEntries.push(items);
   }
 }
 
 export function discardItems(model, isDiscarded) {
-  for (const listName of ['items', 'undoEntries', 'redoEntries']) {
-    model[listName] = model[listName].filter(item => !isDiscarded(item));
+  model.items = model.items.filter(item => !isDiscarded(item));
+  for (const listName of ['undoEntries', 'redoEntries']) {
+    model[listName] = model[listName].filter(items => !items.some(isDiscarded));
   }
 }
 
