@@ -85,3 +85,10 @@ scene('transcribe', async ({ page, launchApp, captureScreen }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen('tablet-transcribe-copied');
 });
+
+scene('uncertain reading', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ reading: '27+7|21+7|27+1' });
+  await writeText(page, '27+7', { x: 60, y: 110 });
+  await page.getByRole('alert').waitFor();
+  await captureScreen('tablet-uncertain-reading');
+});

@@ -6,9 +6,10 @@ export function tapButton(scope, name) {
   return getButton(scope, name).click();
 }
 
+/** Waits for the page to take ink, or for a launch failure. */
 async function waitForLaunch(page) {
   await page
-    .getByRole('button')
+    .getByTestId('ink-touch-surface')
     .or(page.getByRole('heading'))
     .first()
     .waitFor();

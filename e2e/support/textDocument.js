@@ -13,12 +13,16 @@ const TEXT_PAGE = {
   ]),
 };
 
-/** Launches the app, and opens a new document with `pages`. */
-export async function openDocument(page, pages = [TEXT_PAGE]) {
-  await openApp(page);
+/** Goes from the Tablet to a new document with `pages`. */
+export async function importDocument(page, pages) {
   await importAndOpenPdf(page, {
     title: TITLE,
     bytes: await buildPdf({ pages }),
   });
   await page.getByTestId('pdf-page-1').locator('canvas').waitFor();
+}
+
+export async function openDocument(page, pages = [TEXT_PAGE]) {
+  await openApp(page);
+  await importDocument(page, pages);
 }
