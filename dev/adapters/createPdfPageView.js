@@ -12,10 +12,8 @@ const CLOSE_DELAY_MS = 2000;
  */
 async function createWorker() {
   const { PDFWorker, VerbosityLevel } = await loadPdfjs();
-  const { default: workerUrl } =
-    await import('pdfjs-dist/legacy/build/pdf.worker.min.mjs?url');
   return new PDFWorker({
-    port: new Worker(workerUrl, { type: 'module' }),
+    port: new Worker('/worker/pdf.worker.min.mjs', { type: 'module' }),
     verbosity: VerbosityLevel.ERRORS,
   });
 }
