@@ -19,31 +19,54 @@ export function getCharacterKind(character, { tokenKind }) {
   return character === ' ' ? 'space' : 'symbol';
 }
 
-export const CAPITAL_COST = 2;
+const CAPITAL_COST = 3;
+const SENTENCE_CAPITAL_COST = 1;
+
+/** The cost of starting or ending a run of words in capitals. */
+const CASE_CHANGE_COST = 2.5;
+
+/** The cost of a change of case, or between letters and digits, inside a word. */
+const MIXED_WORD_COST = 7;
+
+const FIRST_DIGIT_COST = 5.5;
+const NEXT_DIGIT_COST = 2.5;
+
+/** Returns the cost of a capital that starts a word after `previous`. A name is exempt from it. */
+export function getCapitalCost({ isSentenceStart, isInCapitals }) {
+  if (isInCapitals) {
+    return 0;
+  }
+  return isSentenceStart ? SENTENCE_CAPITAL_COST : CAPITAL_COST;
+}
+
+function getFirstLetterCost(isUpper, previous) {
+  const isAttached =
+    previous.kind !== 'space' && !'\'-("'.includes(previous.character);
+  const lowercaseCost = previous.isInCapitals ? CASE_CHANGE_COST : 0;
+  return (
+    (isUpper ? getCapitalCost(previous) : lowercaseCost) + (isAttached ? 4 : 0)
+  );
+}
 
 function getLetterCost(kind, previous) {
   const isUpper = kind === 'upper';
   if (previous.wordLength === 0) {
-    const isAttached =
-      previous.kind !== 'space' && !'\'-("'.includes(previous.character);
-    return (isUpper ? CAPITAL_COST : 0) + (isAttached ? 4 : 0);
+    return getFirstLetterCost(isUpper, previous);
   }
-  if (previous.kind === 'lower') {
-    return isUpper ? 7 : 0;
+  if (previous.wordLength === 1 && previous.kind === 'upper') {
+    return isUpper === previous.isInCapitals ? 0 : CASE_CHANGE_COST;
   }
-  if (previous.wordLength === 1) {
-    return isUpper ? 2 : 0;
-  }
-  return isUpper ? 0 : 6;
+  return kind === previous.kind ? 0 : MIXED_WORD_COST;
 }
 
+/** Digits follow capitals in formulas and codes, such as CO2 and A4. */
 function getDigitCost(previous) {
-  if (previous.wordLength > 0) {
-    return 9;
+  if (previous.kind === 'lower') {
+    return MIXED_WORD_COST + NEXT_DIGIT_COST;
   }
   return previous.kind === 'digit' || previous.tokenKind === 'operator'
-    ? 2.5
-    : 5.5;
+    ? NEXT_DIGIT_COST
+    : FIRST_DIGIT_COST;
 }
 
 function getSymbolCost(character, previous) {

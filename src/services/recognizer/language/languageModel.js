@@ -1,7 +1,7 @@
 // Scores a text one character at a time. The `score` of a state is the natural
 // logarithm of the probability of its text, with the last word as a prefix.
 import {
-  CAPITAL_COST,
+  getCapitalCost,
   getCharacterCost,
   getCharacterKind,
 } from './characterCosts';
@@ -17,6 +17,10 @@ import { NO_NODE } from './loadLexicon';
 /** Share of words that are not in the lexicon. They are scored by their spelling. */
 const UNKNOWN_WORD_PROBABILITY = 0.03;
 
+/** Share of words in capitals that are acronyms, and the probability of each of their letters. */
+const ACRONYM_PROBABILITY = 0.3;
+const ACRONYM_LETTER_PROBABILITY = 0.015;
+
 export const INITIAL_LANGUAGE_STATE = {
   score: 0,
   /** The score without the word being written. */
@@ -26,11 +30,16 @@ export const INITIAL_LANGUAGE_STATE = {
   /** The kind of the last character that is not a space or a parenthesis. */
   tokenKind: 'space',
   wordLength: 0,
-  isCapitalized: false,
+  isSentenceStart: true,
+  /** Whether the last word of several letters was in capitals. */
+  isInCapitals: false,
+  /** What the capital of the word being written has cost. */
+  capitalCost: 0,
   node: ROOT_NODE,
   previousWordNode: NO_NODE,
   spellingContext: START_CONTEXT,
   spellingProbability: UNKNOWN_WORD_PROBABILITY,
+  acronymProbability: ACRONYM_PROBABILITY,
 };
 
 /** Returns the score of `state` with its last word complete. */
@@ -40,13 +49,14 @@ export function getFinalScore(lexicon, state) {
   }
   const wordProbability =
     lexicon.getWordProbability(state.node) +
+    state.acronymProbability +
     state.spellingProbability *
       lexicon.getSpellingProbability(state.spellingContext, WORD_BOUNDARY);
   return (
     state.settledScore +
     Math.log(wordProbability) +
     lexicon.getPairBonus(state.previousWordNode, state.node) +
-    (state.isCapitalized && lexicon.isName(state.node) ? CAPITAL_COST : 0)
+    (lexicon.isName(state.node) ? state.capitalCost : 0)
   );
 }
 
@@ -58,21 +68,35 @@ function appendLetter(lexicon, state, character, kind) {
   const spellingProbability =
     state.spellingProbability *
     lexicon.getSpellingProbability(state.spellingContext, letterIndex);
+  const acronymProbability =
+    kind === 'upper'
+      ? state.acronymProbability * ACRONYM_LETTER_PROBABILITY
+      : 0;
   return {
     score:
       settledScore +
-      Math.log(lexicon.getPrefixProbability(node) + spellingProbability),
+      Math.log(
+        lexicon.getPrefixProbability(node) +
+          spellingProbability +
+          acronymProbability,
+      ),
     settledScore,
     character,
     kind,
     tokenKind: kind,
     wordLength: state.wordLength + 1,
-    isCapitalized:
-      state.wordLength === 0 ? kind === 'upper' : state.isCapitalized,
+    isSentenceStart: false,
+    isInCapitals:
+      state.wordLength === 0 ? state.isInCapitals : kind === 'upper',
+    capitalCost:
+      state.wordLength === 0 && kind === 'upper'
+        ? getCapitalCost(state)
+        : state.capitalCost,
     node,
     previousWordNode: state.previousWordNode,
     spellingContext: advanceContext(state.spellingContext, letterIndex),
     spellingProbability,
+    acronymProbability,
   };
 }
 
@@ -86,6 +110,8 @@ function appendSeparator(lexicon, state, character, kind) {
     character,
     kind,
     tokenKind: ' ()'.includes(character) ? state.tokenKind : kind,
+    isSentenceStart: kind === 'space' && '.?!'.includes(state.character),
+    isInCapitals: state.isInCapitals,
     previousWordNode: kind === 'space' ? state.node : NO_NODE,
   };
 }
