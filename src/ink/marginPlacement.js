@@ -19,6 +19,10 @@ const LETTER_WIDTH = 612;
 
 /** Blank space between an answer and the text, other ink or the side of the page. */
 const CLEARANCE = 5;
+
+/** Share of a wide margin that stays blank beside the body text. */
+const BODY_GAP_RATIO = 0.07;
+
 const VERTICAL_PAGE_PADDING = 18;
 
 const MIN_LINE_HEIGHT = 9;
@@ -84,20 +88,25 @@ function getMargins({ size, words }) {
   const maxLineHeight = MAX_LINE_HEIGHT * getPageScale(size);
 
   function fitText(marginWidth) {
-    const freeWidth = marginWidth - 2 * CLEARANCE;
+    const bodyGap = clamp(
+      BODY_GAP_RATIO * marginWidth,
+      CLEARANCE,
+      2 * CLEARANCE,
+    );
+    const freeWidth = marginWidth - bodyGap - CLEARANCE;
     const lineHeight = Math.floor(
       clamp(freeWidth / PREFERRED_WIDTH_RATIO, MIN_LINE_HEIGHT, maxLineHeight),
     );
     const ruleGap = MARGIN_RULE_GAP_RATIO * lineHeight;
     const width = Math.min(freeWidth - ruleGap, MAX_WIDTH_RATIO * lineHeight);
-    return { width, lineHeight, ruleGap };
+    return { width, lineHeight, ruleGap, bodyGap };
   }
 
   const right = fitText(size.width - getRight(bodyBox));
   const left = fitText(bodyBox.x);
   return [
-    { ...right, x: getRight(bodyBox) + CLEARANCE + right.ruleGap },
-    { ...left, x: bodyBox.x - CLEARANCE - left.width },
+    { ...right, x: getRight(bodyBox) + right.bodyGap + right.ruleGap },
+    { ...left, x: bodyBox.x - left.bodyGap - left.width },
   ].filter(({ width, lineHeight }) => width >= MIN_WIDTH_RATIO * lineHeight);
 }
 

@@ -1,4 +1,11 @@
-import { containsPoint, expandBox, getBoundingBox } from './geometry';
+import { findColumnBox } from './columns';
+import {
+  containsPoint,
+  expandBox,
+  getBoundingBox,
+  getCenter,
+  getRight,
+} from './geometry';
 import { fitHorizontalLine, isLoop, sampleShape } from './markShapes';
 import {
   getPassageText,
@@ -77,7 +84,7 @@ function selectMarkedWords(shape, words) {
 }
 
 /**
- * Returns the { kind, box, passageText } that a finished stroke marks in a PDF
+ * Returns the { kind, box, columnRight, passageText } that a stroke marks in a PDF
  * page's `content`, or null for ordinary ink. `tool` may also be 'lasso'. Only
  * a lasso or a circle can have an empty passageText.
  */
@@ -86,6 +93,7 @@ export function detectMark({ tool, width, points }, content) {
     return null;
   }
   const box = getBoundingBox(points);
+  const columnBox = findColumnBox(content, getCenter(box));
   const samples = sampleShape(points);
   const hasLoop = isLoop(samples);
   const line = fitHorizontalLine(samples);
@@ -97,6 +105,7 @@ export function detectMark({ tool, width, points }, content) {
     selection && {
       kind: selection.kind,
       box,
+      columnRight: getRight(columnBox ?? box),
       passageText: getPassageText(content, selection.words),
     }
   );

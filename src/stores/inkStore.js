@@ -1,4 +1,6 @@
 import { createStore } from 'zustand/vanilla';
+import { intersectsBox } from '../ink/geometry';
+import { getAnswerBox } from '../ink/handwriting';
 import { readDocumentInk } from '../services/storage/documentInk';
 import {
   getDocumentKey,
@@ -41,6 +43,15 @@ export function selectCanUndo(state, documentId) {
 
 export function selectCanRedo(state, documentId) {
   return selectHistory(state, documentId).redoEntries.length > 0;
+}
+
+function isCoveredAnswer(item, answer) {
+  return (
+    'text' in item &&
+    item.id !== answer.id &&
+    getPageKey(item) === getPageKey(answer) &&
+    intersectsBox(getAnswerBox(item), getAnswerBox(answer))
+  );
 }
 
 /** Strokes and answers by page, with one undo history for each document. */
@@ -121,9 +132,14 @@ export function createInkStore(database, stores) {
       }
     },
 
-    /** Inserts or replaces `answer`. It is not undoable. */
+    /** Inserts or replaces `answer`. It is not undoable, and undo no longer restores an answer under it. */
     saveAnswer(answer) {
-      applyChange(getPageRef(answer), page => upsertAnswer(page, answer));
+      applyChange(
+        getPageRef(answer),
+        page => upsertAnswer(page, answer),
+        history =>
+          removeHistoryItems(history, item => isCoveredAnswer(item, answer)),
+      );
     },
 
     /** Removes answers from the page and the history, so that undo cannot restore them. */

@@ -52,7 +52,9 @@ function startEraser({ stores, pageRef, scale, lookId, reveals, onHideItems }) {
     },
     finish() {
       eraseInk(stores, pageRef, {
-        strokeIds: [...erasedIds],
+        strokeIds: [...erasedIds].filter(
+          id => !answers.some(answer => answer.id === id),
+        ),
         answers: answers.filter(({ id }) => erasedIds.has(id)),
       });
     },

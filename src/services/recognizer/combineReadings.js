@@ -7,19 +7,20 @@ const MAX_CANDIDATE_COUNT = 4;
 const MIN_NUMBER_PROBABILITY = 0.85;
 const MIN_WORDING_PROBABILITY = 0.4;
 
-/** Ignores case, spacing and end punctuation, which do not change a question. */
+/** Ignores case, spacing and end punctuation, except where they change a number: "1 1/2" and "5!". */
 function getWording(text) {
   return text
     .toLowerCase()
-    .replace(/[\s.,?!]+$/gm, '')
-    .replace(/\s/g, '');
+    .replace(/(?:[ .,?]|(?<!\d)!)+$/, '')
+    .replace(/(?<!\d) | (?!\d)/g, '');
 }
 
 /** Returns the digits of `text` with the signs between and after them. */
 function getNumbers(text) {
   return getWording(text)
-    .match(/-?\.?\d([\d.,:+\-x*/÷^()]*\d)?%?/g)
-    ?.join(' ');
+    .replaceAll('*', 'x')
+    .match(/-?\.?\d([\d .,:+\-x/÷^()]*\d)?[%!]?/g)
+    ?.join(';');
 }
 
 /** Returns the probability of the readings that agree with the best one on `getKey`. */

@@ -1,3 +1,4 @@
+import { getPathLength } from '../../ink/paths';
 import { sumBy } from '../../ink/sequences';
 import { summarizeReadings } from './combineReadings';
 import { extractFeatures } from './features/extractFeatures';
@@ -8,6 +9,9 @@ import { computeSoftmax } from './softmax';
 
 /** The mean drawing score of a line is the log-odds that it is not writing. */
 const MAX_DRAWING_SCORE = 0;
+
+/** In units of a normalized line: about 50 joined letters. A longer stroke is a scribble. */
+const MAX_STROKE_LENGTH = 500;
 
 function isDrawing(frames) {
   return (
@@ -23,6 +27,9 @@ export async function readLine(
   yieldWhenDue,
 ) {
   const normalizedPaths = normalizeLine(paths);
+  if (normalizedPaths.some(path => getPathLength(path) > MAX_STROKE_LENGTH)) {
+    return null;
+  }
   await yieldWhenDue();
   const features = [];
   for (const pointFeatures of extractFeatures(normalizedPaths)) {

@@ -90,11 +90,16 @@ export function createInkQuestionTracker(
 
   async function restartCountdown() {
     cancelCountdown();
+    const wasAsked = waitingQuestion !== null;
     waitingQuestion = null;
     const strokes = getPageStrokes(getInkPage(stores.ink.getState())).filter(
       ({ id }) => strokeIds.has(id),
     );
     if (strokes.length === 0) {
+      // Undo can bring dissolved ink back, which must not join the next question.
+      if (wasAsked) {
+        strokeIds.clear();
+      }
       return;
     }
     controller = new AbortController();

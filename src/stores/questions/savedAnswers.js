@@ -15,7 +15,7 @@ function listAnswerPages(answerInk) {
   }));
 }
 
-/** Removes the answer's ink for good. */
+/** Removes the answer's ink permanently. */
 export function removeAnswer(stores, answerInk) {
   for (const { pageRef, answerIds } of listAnswerPages(answerInk)) {
     stores.ink.getState().removeAnswers(pageRef, answerIds);

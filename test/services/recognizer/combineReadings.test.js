@@ -39,3 +39,9 @@ test('each candidate differs in one line, the likeliest first', () => {
 test('punctuation alone is not writing', () => {
   expect(combineLines([summarizeLine(['--.', 1])]).text).toBe('');
 });
+
+test('a space that changes a number makes a reading uncertain', () => {
+  expect(summarizeLine(['1 1/2 + 2', 0.5], ['11/2 + 2', 0.5]).isUncertain).toBe(
+    true,
+  );
+});

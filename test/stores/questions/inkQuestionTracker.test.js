@@ -210,3 +210,14 @@ test('a waiting question is still asked when the next one is begun elsewhere', a
     phase: 'thinking',
   });
 });
+
+test('handwriting that undo brought back is not read again', async () => {
+  drawWord();
+  await advanceClock(1500);
+  session.responder.sendText('Paris.');
+  session.actions.undoChange(null);
+
+  const stroke = drawWord({ y: 250 });
+
+  expect(getLastReadStrokes()).toEqual([stroke]);
+});

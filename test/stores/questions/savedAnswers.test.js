@@ -116,3 +116,13 @@ test('asking again reuses the pages of a long answer', async () => {
 
   expect(getNotebook(session).pages).toEqual(pages);
 });
+
+test('undo does not restore an erased answer over a newer one', async () => {
+  await writeAnswer(session, 'Paris.');
+  await eraseFirstAnswer();
+  await writeAnswer(session, 'Madrid.');
+
+  session.actions.undoChange(null);
+
+  expect(getAnswers(session)).toMatchObject([{ text: 'Madrid.' }]);
+});

@@ -18,14 +18,14 @@ const ESTIMATED_SIZE = { width: 100, height: TOUCH_TARGET_SIZE };
 /** The AI button. It follows its mark as the page moves, and keeps its size. */
 export function MarkButton({ mark, viewport, onExplain, onDismiss }) {
   const { layout, sharedTransform } = viewport;
-  const { box: markBox, passageText } = mark;
+  const { box: markBox, columnRight, passageText } = mark;
   const styles = useStyles(createStyles);
   const [measuredSize, onLayout] = useMeasuredSize();
   const buttonSize = measuredSize ?? ESTIMATED_SIZE;
   const entryStyle = useEntryStyle();
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = getMarkButtonPosition(
-      { markBox, buttonSize },
+      { markBox, columnRight, buttonSize },
       readTransform(sharedTransform),
       layout,
     );

@@ -3,12 +3,16 @@ import { clamp } from '../../../ink/geometry';
 /** Space in pt between the button and its mark. */
 const MARK_GAP = 10;
 
+/** To clear the text, the button stands at most this far from its mark. */
+const MAX_MARK_GAP = 140;
+
 /**
  * Returns the top left corner, in the pane, of a button beside `markBox` (page
- * units): on its right if there is room, else above it, else below it.
+ * units): on its right if there is room, past `columnRight` if that is near, else above
+ * it, else below it.
  */
 export function getMarkButtonPosition(
-  { markBox, buttonSize },
+  { markBox, columnRight = 0, buttonSize },
   transform,
   { paneSize, insets },
 ) {
@@ -21,7 +25,10 @@ export function getMarkButtonPosition(
   const maxY = paneSize.height - insets.bottom - buttonSize.height;
   const aboveY = top - MARK_GAP - buttonSize.height;
 
-  let x = right + MARK_GAP;
+  const marginX = Math.min(columnRight * transform.scale + transform.x, maxX);
+  const isMarginNear = marginX - right <= MAX_MARK_GAP;
+
+  let x = Math.max(right + MARK_GAP, isMarginNear ? marginX : 0);
   let y = (top + bottom - buttonSize.height) / 2;
   if (x > maxX) {
     x = (left + right - buttonSize.width) / 2;

@@ -47,7 +47,7 @@ export function TabletHeader({
     <View
       style={[
         styles.frame,
-        layout.isTabletVisible && styles.divider,
+        layout.isTabletVisible && !layout.isWide && styles.divider,
         {
           borderBottomColor: pageColors.rule,
           paddingLeft: left,

@@ -42,10 +42,10 @@ export function TabletPane({
   );
   const writeDictation = useQuestionsStore(state => state.writeDictation);
   const inputMode = useSettingsStore(settings => settings.inputMode);
-  const [isWriting, setIsWriting] = useState(false);
+  const [isWriteMode, setIsWriteMode] = useState(false);
   const dictation = useDictation({
     onText: text =>
-      isWriting
+      isWriteMode
         ? writeDictation(notebookRef, text)
         : askAboutPage({ kind: 'voice', questionText: text }),
   });
@@ -71,7 +71,7 @@ export function TabletPane({
         rise={sheet.rise}
         header={
           <TabletHeader
-            title={isWriting ? 'Write your notes' : 'Ask about this page'}
+            title={isWriteMode ? 'Write your notes' : 'Ask about this page'}
             layout={layout}
             sheet={sheet}
             isSummarizing={isSummarizing}
@@ -82,7 +82,7 @@ export function TabletPane({
       >
         <TabletPage
           {...questionContext}
-          mode={isWriting ? 'write' : 'ask'}
+          mode={isWriteMode ? 'write' : 'ask'}
           tool={getTabletTool(tool, inputMode)}
           insets={tabletInsets}
           hiddenHeight={
@@ -110,8 +110,8 @@ export function TabletPane({
               <IconButton
                 icon={PenLine}
                 label="Write without asking"
-                isActive={isWriting}
-                onPress={() => setIsWriting(!isWriting)}
+                isActive={isWriteMode}
+                onPress={() => setIsWriteMode(!isWriteMode)}
               />
             }
           />
@@ -119,7 +119,7 @@ export function TabletPane({
       )}
       <VoiceOverlay
         dictation={dictation}
-        confirmLabel={isWriting ? 'Done' : 'Ask'}
+        confirmLabel={isWriteMode ? 'Done' : 'Ask'}
       />
     </View>
   );

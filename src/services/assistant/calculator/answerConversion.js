@@ -19,7 +19,7 @@ const REWRITES = [
   [/\b(?:a )?half (?:of )?(?:an? )?/, '0.5 '],
   [/\b(?:a )?quarter (?:of )?(?:an? )?/, '0.25 '],
   [
-    /(\d+) ?(?:ft|feet|foot) (?:and )?(\d+) ?(?:inches|inch|in)\b(?= (?:to|in)\b|$)/,
+    /(?<![\d./-])(\d+) ?(?:ft|feet|foot) (?:and )?(\d+) ?(?:inches|inch|in)\b(?= (?:to|in)\b|$)/,
     (_match, feet, inches) => `${12 * feet + Number(inches)} inches`,
   ],
 ];

@@ -23,7 +23,7 @@ const REWRITES = [
     '',
   ],
   [/ (?:equals?|is)(?: what)?$|\bthe /g, ''],
-  [/[$£€](?=\d)/g, ''],
+  [/^.*([$£€]).*$/, (text, currencySign) => text.replaceAll(currencySign, '')],
   [/(?<![\d./])(\d+) (\d+\/\d+)/g, '($1 + $2)'],
   [/[−–—]|\b(?:minus|negative|take away)\b/g, '-'],
   [createPattern('^multiply @ (?:by|and|with) @$'), '$1 * $2'],
@@ -52,9 +52,10 @@ const REWRITES = [
   [/ ?(?:%|per ?cent\b)/g, '%'],
   [createPattern('(?:square root(?: of)?|sqrt(?: of)?|√) ?@'), 'sqrt($1)'],
   [createPattern('cube root(?: of)? @'), 'cbrt($1)'],
+  // The operand of "log 1/100" or "log2(8)" is not the first number, so those stay unanswered.
   [
     createPattern(
-      `\\b(log|ln|sin|cos|tan)(?: of)? ?(${NUMBER})(?:°| degrees)?`,
+      `\\b(log|ln|sin|cos|tan)(?: of)? ?(${NUMBER})(?:°| degrees)?(?=$| ?[-+)])`,
     ),
     '$1($2)',
   ],

@@ -87,7 +87,8 @@ const SPELLINGS_BY_MEASURE = {
     'joule, joules, j',
     'kilojoule, kilojoules, kj',
     'kWh, kWh',
-    'kilocalorie, kilocalories, kcal, calorie, calories',
+    'calorie, calories, cal',
+    'kilocalorie, kilocalories, kcal',
   ],
   power: [
     'watt, watts, w',
@@ -117,6 +118,7 @@ const CONVERT_UNITS = new Map([
   ['common year', ['year', 1]],
   // The month of `convert` has 30 days, which would give a year 12.17 months.
   ['month', ['year', 1 / 12]],
+  ['calorie', ['joule', 4.184]],
   ['kilocalorie', ['joule', 4184]],
   // Speeds per hour convert as their distances do.
   ['mph', ['mile', 1]],

@@ -18,7 +18,7 @@ const MIN_SECOND_SENSE_RATIO = 0.3;
 const COMMON_WORD_FREQUENCY = 1000;
 
 const DIFFERENCE_PATTERN =
-  /^(?:what is )?(?:the )?difference between (.+) and (.+)$|^(.+) (?:vs\.?|versus) (.+)$/;
+  /^(?:what is )?(?:the )?difference between (.+) and (.+)$/;
 
 /** "What is the price" asks for a price, and "who is the pope" for an office holder. */
 function asksForParticular({ type, subject, isDefinite }, entry) {
@@ -90,7 +90,7 @@ export async function answerDifference(
   question,
   { pageTerms, maxLength },
 ) {
-  const subjects = question.match(DIFFERENCE_PATTERN)?.slice(1).filter(Boolean);
+  const subjects = question.match(DIFFERENCE_PATTERN)?.slice(1);
   if (!subjects) {
     return null;
   }

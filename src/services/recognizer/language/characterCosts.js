@@ -30,6 +30,16 @@ const MIXED_WORD_COST = 7;
 
 const FIRST_DIGIT_COST = 5.5;
 const NEXT_DIGIT_COST = 2.5;
+const OPERATOR_COST = 3.5;
+
+const SPACE_COST = 0.2;
+const MISSING_SPACE_COST = 4;
+const REPEATED_SPACE_COST = 20;
+
+const PUNCTUATION_COST = 3;
+const DETACHED_PUNCTUATION_COST = 8;
+const HYPHEN_COST = 5;
+const RARE_SYMBOL_COST = 7;
 
 /** Returns the cost of a capital that starts a word after `previous`. A name is exempt from it. */
 export function getCapitalCost({ isSentenceStart, isInCapitals }) {
@@ -44,7 +54,8 @@ function getFirstLetterCost(isUpper, previous) {
     previous.kind !== 'space' && !'\'-("'.includes(previous.character);
   const lowercaseCost = previous.isInCapitals ? CASE_CHANGE_COST : 0;
   return (
-    (isUpper ? getCapitalCost(previous) : lowercaseCost) + (isAttached ? 4 : 0)
+    (isUpper ? getCapitalCost(previous) : lowercaseCost) +
+    (isAttached ? MISSING_SPACE_COST : 0)
   );
 }
 
@@ -71,23 +82,25 @@ function getDigitCost(previous) {
 
 function getSymbolCost(character, previous) {
   if (".,?'".includes(character)) {
-    return previous.kind === 'space' || previous.kind === 'symbol' ? 8 : 3;
+    return previous.kind === 'space' || previous.kind === 'symbol'
+      ? DETACHED_PUNCTUATION_COST
+      : PUNCTUATION_COST;
   }
   if (character === '%' && previous.kind === 'digit') {
-    return 3;
+    return PUNCTUATION_COST;
   }
-  return character === '-' ? 5 : 7;
+  return character === '-' ? HYPHEN_COST : RARE_SYMBOL_COST;
 }
 
 /** Returns the cost of `character`, of the given kind, after the language state `previous`. */
 export function getCharacterCost(character, kind, previous) {
   switch (kind) {
     case 'space':
-      return previous.kind === 'space' ? 20 : 0.2;
+      return previous.kind === 'space' ? REPEATED_SPACE_COST : SPACE_COST;
     case 'digit':
       return getDigitCost(previous);
     case 'operator':
-      return 3.5;
+      return OPERATOR_COST;
     case 'symbol':
       return getSymbolCost(character, previous);
     default:

@@ -12,7 +12,7 @@ import {
 
 /**
  * Largest separation (see getSeparation) at which a stroke joins a line. A stroke
- * that continues the line being written gets the benefit of the doubt.
+ * that continues the line being written has the larger threshold.
  */
 const MAX_CONTINUING_SEPARATION = 1.3;
 const MAX_RETURNING_SEPARATION = 0.75;

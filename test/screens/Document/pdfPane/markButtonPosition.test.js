@@ -33,3 +33,15 @@ test('the button stands below a wide mark at the top of the pane', () => {
 test('the button stays clear of the toolbar', () => {
   expect(getPosition({ x: 20, y: 600, width: 50, height: 20 }).y).toBe(460);
 });
+
+test('the button stands in a near margin, clear of the text', () => {
+  const mark = {
+    markBox: { x: 50, y: 100, width: 120, height: 20 },
+    columnRight: 280,
+    buttonSize: { width: 100, height: 40 },
+  };
+
+  expect(getMarkButtonPosition(mark, { scale: 1, x: 0, y: 0 }, LAYOUT).x).toBe(
+    280,
+  );
+});
