@@ -5,7 +5,6 @@ import { openSampleDocument } from './support/sampleDocument';
 
 test.use({
   baseURL: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       const { createServer } = await import('vite');
       const server = await createServer({ server: { host: '127.0.0.1' } });
