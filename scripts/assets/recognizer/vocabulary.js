@@ -19,6 +19,11 @@ const ABBREVIATIONS = [
 ];
 const ABBREVIATION_PROBABILITY = 1e-4;
 
+/** The word pairs come from books, where a question word is rarely followed as it is in a question. */
+const QUESTION_PAIR_PATTERN =
+  /^(?:(?:what|who|where|when|why|how) (?:is|are|was|were|do|does|did)|how (?:many|much|long|far|old|big|tall|often))$/;
+const QUESTION_PAIR_FACTOR = 5;
+
 /** Returns the rows of a SymSpell frequency list as { words, probability }. */
 function readFrequencyList(fileName) {
   const rows = readFileSync(
@@ -79,5 +84,12 @@ export function readVocabulary() {
 
 /** Returns pairs of consecutive words as { words, probability }. */
 export function readWordPairs() {
-  return readFrequencyList('frequency_bigramdictionary_en_243_342.txt');
+  return readFrequencyList('frequency_bigramdictionary_en_243_342.txt').map(
+    ({ words, probability }) => ({
+      words,
+      probability: QUESTION_PAIR_PATTERN.test(words.join(' '))
+        ? QUESTION_PAIR_FACTOR * probability
+        : probability,
+    }),
+  );
 }

@@ -70,14 +70,22 @@ function getLetterCost(kind, previous) {
   return kind === previous.kind ? 0 : MIXED_WORD_COST;
 }
 
-/** Digits follow capitals in formulas and codes, such as CO2 and A4. */
 function getDigitCost(previous) {
   if (previous.kind === 'lower') {
     return MIXED_WORD_COST + NEXT_DIGIT_COST;
   }
-  return previous.kind === 'digit' || previous.tokenKind === 'operator'
-    ? NEXT_DIGIT_COST
-    : FIRST_DIGIT_COST;
+  if (previous.wordLength === 1) {
+    return MIXED_WORD_COST;
+  }
+  if (previous.isLeadingZero) {
+    return FIRST_DIGIT_COST;
+  }
+  // Digits follow capitals in formulas and names, such as CO2 and MP3.
+  const isExpected =
+    previous.kind === 'digit' ||
+    previous.tokenKind === 'operator' ||
+    previous.wordLength > 1;
+  return isExpected ? NEXT_DIGIT_COST : FIRST_DIGIT_COST;
 }
 
 function getSymbolCost(character, previous) {

@@ -31,6 +31,7 @@ export const INITIAL_LANGUAGE_STATE = {
   tokenKind: 'space',
   wordLength: 0,
   isSentenceStart: true,
+  isLeadingZero: false,
   /** Whether the last word of several letters was in capitals. */
   isInCapitals: false,
   /** What the capital of the word being written has cost. */
@@ -86,6 +87,7 @@ function appendLetter(lexicon, state, character, kind) {
     tokenKind: kind,
     wordLength: state.wordLength + 1,
     isSentenceStart: false,
+    isLeadingZero: false,
     isInCapitals:
       state.wordLength === 0 ? state.isInCapitals : kind === 'upper',
     capitalCost:
@@ -100,6 +102,24 @@ function appendLetter(lexicon, state, character, kind) {
   };
 }
 
+function findWordNode(lexicon, word) {
+  return [...word].reduce(
+    (node, letter) => lexicon.findChild(node, getLetterIndex(letter)),
+    ROOT_NODE,
+  );
+}
+
+/** Returns the word that predicts the next one. A number predicts what "ten" does. */
+function findContextNode(lexicon, state, character, kind) {
+  if (kind === 'space') {
+    return state.wordLength > 0 ? state.node : state.previousWordNode;
+  }
+  if (kind === 'digit') {
+    return findWordNode(lexicon, 'ten');
+  }
+  return character === '%' ? findWordNode(lexicon, 'percent') : NO_NODE;
+}
+
 function appendSeparator(lexicon, state, character, kind) {
   const score =
     getFinalScore(lexicon, state) - getCharacterCost(character, kind, state);
@@ -112,7 +132,9 @@ function appendSeparator(lexicon, state, character, kind) {
     tokenKind: ' ()'.includes(character) ? state.tokenKind : kind,
     isSentenceStart: kind === 'space' && '.?!'.includes(state.character),
     isInCapitals: state.isInCapitals,
-    previousWordNode: kind === 'space' ? state.node : NO_NODE,
+    isLeadingZero:
+      character === '0' && ['space', 'operator'].includes(state.kind),
+    previousWordNode: findContextNode(lexicon, state, character, kind),
   };
 }
 

@@ -11,15 +11,19 @@ import {
 } from './strokeShapes';
 
 /**
- * Largest separation (see getSeparation) at which a stroke joins a line. A stroke
- * that continues the line being written has the larger threshold.
+ * Largest separation (see getSeparation) at which a stroke joins a line: after the
+ * previous stroke, over or under it, and anywhere else.
  */
 const MAX_CONTINUING_SEPARATION = 1.3;
+const MAX_STACKED_SEPARATION = 0.9;
 const MAX_RETURNING_SEPARATION = 0.75;
 
 /** In letter sizes: the reach of a line's local band, and how far above its centre dots lie. */
 const BAND_RADIUS = 1.5;
 const MARK_ELEVATION = 0.25;
+
+/** A mark counts as this many letter sizes nearer to the line of the stroke before it. */
+const CURRENT_LINE_BIAS = 0.7;
 
 /** A mark farther than this from every line is a stray touch, in letter sizes. */
 const MAX_MARK_DISTANCE = 2.5;
@@ -45,9 +49,12 @@ function getSeparation(line, shape, letterSize) {
 }
 
 function continuesLine(line, shape, letterSize) {
+  const advance = shape.meanX - getRight(line.at(-1).box);
+  const maxSeparation =
+    advance > 0 ? MAX_CONTINUING_SEPARATION : MAX_STACKED_SEPARATION;
   return (
-    shape.meanX > getRight(line[line.length - 1].box) - letterSize &&
-    getSeparation(line, shape, letterSize) < MAX_CONTINUING_SEPARATION
+    advance > -letterSize &&
+    getSeparation(line, shape, letterSize) < maxSeparation
   );
 }
 
@@ -100,7 +107,7 @@ function isFragment(line, lines, letterSize) {
 }
 
 /** Returns the line of a dot, bar or punctuation mark; undefined for an underline or a stray touch. */
-function findMarkLine(lines, mark, letterSize) {
+function findMarkLine({ lines, currentLine }, mark, letterSize) {
   const placements = lines.map(line => {
     const band = getLocalBand(line, mark.meanX, letterSize);
     const dx = Math.max(
@@ -112,7 +119,9 @@ function findMarkLine(lines, mark, letterSize) {
     return {
       line,
       dy,
-      distance: Math.hypot(dx / 2, dy + MARK_ELEVATION * letterSize),
+      distance:
+        Math.hypot(dx / 2, dy + MARK_ELEVATION * letterSize) -
+        (line === currentLine ? CURRENT_LINE_BIAS * letterSize : 0),
     };
   });
   const { line, dy, distance } = findMaxBy(
@@ -174,12 +183,14 @@ export async function splitLines(strokes, yieldWhenDue) {
     lines.flatMap(line => line.map(shape => [shape, line])),
   );
   const strokesByLine = new Map(lines.map(line => [line, []]));
+  let currentLine;
   for (const shape of shapes) {
     const line =
       isMark(shape, letterSize) || fragmentShapes.has(shape)
-        ? findMarkLine(lines, shape, letterSize)
+        ? findMarkLine({ lines, currentLine }, shape, letterSize)
         : linesByShape.get(shape);
     strokesByLine.get(line)?.push(shape.stroke);
+    currentLine = line;
     await yieldWhenDue();
   }
   return [...strokesByLine.values()];
