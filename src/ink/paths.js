@@ -5,6 +5,13 @@ export function transformPaths(paths, transformPoint) {
   return paths.map(path => path.map(transformPoint));
 }
 
+export function scalePaths(paths, scaleX, scaleY = scaleX) {
+  return transformPaths(paths, ({ x, y }) => ({
+    x: x * scaleX,
+    y: y * scaleY,
+  }));
+}
+
 export function interpolatePoint(a, b, fraction) {
   return { x: a.x + (b.x - a.x) * fraction, y: a.y + (b.y - a.y) * fraction };
 }

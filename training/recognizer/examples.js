@@ -1,12 +1,12 @@
 // An example is { text, features }. The text of a drawing is empty.
 import { extractFeatures } from '../../src/services/recognizer/features/extractFeatures';
 import { normalizeLine } from '../../src/services/recognizer/features/normalizeLine';
-import { resamplePath, transformPaths } from '../../src/ink/paths';
+import { resamplePath, scalePaths, transformPaths } from '../../src/ink/paths';
 import { createGlyphLibrary } from './glyphs/glyphLibrary';
 import { sampleText } from './sampleText';
 import { composeLine } from './synthesis/composeLine';
 import { distortLine } from './synthesis/distortLine';
-import { POINT_SPACING, scalePaths } from './synthesis/pathEdits';
+import { POINT_SPACING } from './synthesis/pathEdits';
 import { sampleDrawing } from './synthesis/sampleDrawing';
 
 /** The unit of a normalized line, in x-heights. */

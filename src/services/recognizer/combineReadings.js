@@ -7,6 +7,8 @@ const MAX_CANDIDATE_COUNT = 4;
 const MIN_NUMBER_PROBABILITY = 0.85;
 const MIN_WORDING_PROBABILITY = 0.4;
 
+const MIN_CONCLUSIVE_PROBABILITY = 0.9;
+
 /** Ignores case, spacing and end punctuation, except where they change a number: "1 1/2" and "5!". */
 function getWording(text) {
   return text
@@ -36,6 +38,28 @@ function isLineUncertain(readings) {
     getAgreement(readings, getNumbers) < MIN_NUMBER_PROBABILITY ||
     getAgreement(readings, getWording) < MIN_WORDING_PROBABILITY
   );
+}
+
+/** Tells whether one pass over a line is enough. */
+export function isConclusive(readings) {
+  return (
+    getAgreement(readings, text => text.toLowerCase()) >=
+    MIN_CONCLUSIVE_PROBABILITY
+  );
+}
+
+/** Returns the readings of several passes over one line, each text with its mean probability. */
+export function averageReadings(passes) {
+  const probabilities = new Map();
+  for (const { text, probability } of passes.flat()) {
+    probabilities.set(
+      text,
+      (probabilities.get(text) ?? 0) + probability / passes.length,
+    );
+  }
+  return [...probabilities]
+    .map(([text, probability]) => ({ text, probability }))
+    .sort((a, b) => b.probability - a.probability);
 }
 
 /** Returns the readings whose wording differs from that of every better reading. */

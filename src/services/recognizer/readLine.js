@@ -1,14 +1,25 @@
-import { getPathLength } from '../../ink/paths';
+import { getPathLength, scalePaths } from '../../ink/paths';
 import { sumBy } from '../../ink/sequences';
-import { summarizeReadings } from './combineReadings';
+import {
+  averageReadings,
+  isConclusive,
+  summarizeReadings,
+} from './combineReadings';
 import { extractFeatures } from './features/extractFeatures';
 import { normalizeLine } from './features/normalizeLine';
 import { searchReadings } from './language/beamSearch';
 import { runNetwork } from './network/runNetwork';
 import { computeSoftmax } from './softmax';
 
+/**
+ * The network errs differently at each scale of a normalized line. The smaller scale
+ * has fewer points, so it is read first.
+ */
+const FIRST_PASS_SCALE = 0.8;
+const SECOND_PASS_SCALE = 1;
+
 /** The mean drawing score of a line is the log-odds that it is not writing. */
-const MAX_DRAWING_SCORE = 0;
+const MAX_DRAWING_SCORE = 2;
 
 /** In units of a normalized line: about 50 joined letters. A longer stroke is a scribble. */
 const MAX_STROKE_LENGTH = 500;
@@ -27,32 +38,42 @@ export async function readLine(
   yieldWhenDue,
 ) {
   const normalizedPaths = normalizeLine(paths);
+
+  async function computeFrames(scale) {
+    await yieldWhenDue();
+    const scaledPaths = scalePaths(normalizedPaths, scale);
+    const features = [];
+    for (const pointFeatures of extractFeatures(scaledPaths)) {
+      features.push(pointFeatures);
+      await yieldWhenDue();
+    }
+    return await runNetwork(network, features, yieldWhenDue);
+  }
+
+  async function decodeFrames(frames) {
+    const readings = await searchReadings(
+      lexicon,
+      { frames, precedingText },
+      yieldWhenDue,
+    );
+    const probabilities = computeSoftmax(readings.map(({ score }) => score));
+    return readings.map(({ text }, index) => ({
+      text,
+      probability: probabilities[index],
+    }));
+  }
+
   if (normalizedPaths.some(path => getPathLength(path) > MAX_STROKE_LENGTH)) {
     return null;
   }
-  await yieldWhenDue();
-  const features = [];
-  for (const pointFeatures of extractFeatures(normalizedPaths)) {
-    features.push(pointFeatures);
-    await yieldWhenDue();
-  }
-  const frames = await runNetwork(network, features, yieldWhenDue);
+  const frames = await computeFrames(FIRST_PASS_SCALE);
   if (isDrawing(frames)) {
     return null;
   }
-  const readings = await searchReadings(
-    lexicon,
-    { frames, precedingText },
-    yieldWhenDue,
-  );
-  if (readings[0].text === '') {
-    return null;
+  const passes = [await decodeFrames(frames)];
+  if (!isConclusive(passes[0])) {
+    passes.push(await decodeFrames(await computeFrames(SECOND_PASS_SCALE)));
   }
-  const probabilities = computeSoftmax(readings.map(({ score }) => score));
-  return summarizeReadings(
-    readings.map(({ text }, index) => ({
-      text,
-      probability: probabilities[index],
-    })),
-  );
+  const readings = averageReadings(passes);
+  return readings[0].text === '' ? null : summarizeReadings(readings);
 }

@@ -1,5 +1,7 @@
 import {
+  averageReadings,
   combineLines,
+  isConclusive,
   summarizeReadings,
 } from '../../../src/services/recognizer/combineReadings';
 
@@ -44,4 +46,35 @@ test('a space that changes a number makes a reading uncertain', () => {
   expect(summarizeLine(['1 1/2 + 2', 0.5], ['11/2 + 2', 0.5]).isUncertain).toBe(
     true,
   );
+});
+
+test('a pass with a likely second reading is not conclusive', () => {
+  expect(
+    isConclusive([
+      { text: 'now', probability: 0.7 },
+      { text: 'how', probability: 0.3 },
+    ]),
+  ).toBe(false);
+});
+
+test('a pass whose readings differ only in case is conclusive', () => {
+  expect(
+    isConclusive([
+      { text: 'cell', probability: 0.5 },
+      { text: 'Cell', probability: 0.5 },
+    ]),
+  ).toBe(true);
+});
+
+test('the readings of two passes are ranked by their mean probability', () => {
+  const firstPass = [
+    { text: 'how', probability: 0.75 },
+    { text: 'now', probability: 0.25 },
+  ];
+  const secondPass = [{ text: 'now', probability: 1 }];
+
+  expect(averageReadings([firstPass, secondPass])).toEqual([
+    { text: 'now', probability: 0.625 },
+    { text: 'how', probability: 0.375 },
+  ]);
 });

@@ -1,12 +1,8 @@
 // The recorded writers are Spanish and wrote no operators. These glyphs, built from
 // their strokes, add the operators and the forms that English speakers write.
 import { getBoundingBox, getCenter } from '../../../src/ink/geometry';
-import {
-  getInkBox,
-  rotatePaths,
-  scalePaths,
-  translatePaths,
-} from '../synthesis/pathEdits';
+import { scalePaths } from '../../../src/ink/paths';
+import { getInkBox, rotatePaths, translatePaths } from '../synthesis/pathEdits';
 
 /** Returns `paths` with a longer side of `size`, centred at (0, `y`). */
 function positionPaths(paths, size, y = 0) {

@@ -18,13 +18,6 @@ export function translatePaths(paths, dx, dy) {
   return transformPaths(paths, ({ x, y }) => ({ x: x + dx, y: y + dy }));
 }
 
-export function scalePaths(paths, scaleX, scaleY = scaleX) {
-  return transformPaths(paths, ({ x, y }) => ({
-    x: x * scaleX,
-    y: y * scaleY,
-  }));
-}
-
 export function rotatePaths(paths, angle) {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);

@@ -1,10 +1,9 @@
 // Ink that is not writing, in x-heights, from which the network learns its drawing score.
-import { resamplePath } from '../../../src/ink/paths';
+import { resamplePath, scalePaths } from '../../../src/ink/paths';
 import {
   POINT_SPACING,
   rotatePaths,
   sampleWave,
-  scalePaths,
   translatePaths,
 } from './pathEdits';
 

@@ -13,7 +13,7 @@ const BEAM_WIDTH = 24;
 const LANGUAGE_WEIGHT = 0.8;
 
 /** Offsets the language cost of each character, which would favour short texts. */
-const CHARACTER_BONUS = 1.8;
+const CHARACTER_BONUS = 1.5;
 
 const MIN_CLASS_PROBABILITY = Math.exp(-8);
 const MIN_RELATIVE_MASS = Math.exp(-12);
