@@ -120,6 +120,22 @@ describe('an explanation', () => {
     expect(getInk('tablet', ANSWER_TEXT)).toBeOnTheScreen();
   });
 
+  test('is shown again by a tap on its marker with the hand tool', async () => {
+    await pressButton('Next PDF page');
+    await waitForPdfPage(2);
+    await markPassage(FIRST_LINE_BOX);
+    await pressButton('Explain');
+    await answerRequest();
+    await pressBack(session.services);
+    await pressButton('Read');
+
+    await pressButton('Show answer 1');
+
+    expect(
+      await screen.findByRole('button', { name: 'Expand the tablet page' }),
+    ).toBeOnTheScreen();
+  });
+
   test('avoids the space of one that has not arrived yet', async () => {
     await markPassage(FIRST_LINE_BOX);
     await pressButton('Explain');

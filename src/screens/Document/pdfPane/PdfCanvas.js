@@ -9,6 +9,7 @@ import { createPdfPageRef } from '../../../services/storage/pageRefs';
 import { selectInkPage } from '../../../stores/inkStore';
 import { getPageColors } from '../../../theme/looks';
 import { MarkButton } from './MarkButton';
+import { MarkerLinks } from './MarkerLinks';
 import { PageHighlights } from './PageHighlights';
 import { PageRasters } from './PageRasters';
 import { usePassageMark } from './usePassageMark';
@@ -104,7 +105,14 @@ export function PdfCanvas({
         onLasso={points => inspectDrawing({ tool: 'lasso', points })}
         onSwipe={direction => goToPage(pageNumber + direction)}
         onDoubleTap={toggleColumnZoom}
-      />
+      >
+        {tools.tool === 'read' && (
+          <MarkerLinks
+            pageRef={pageRef}
+            scale={viewport.settledTransform.scale}
+          />
+        )}
+      </InkCanvas>
       {hasInkFailed && <PageLoadFailure onRetry={() => loadPage(pageRef)} />}
       {mark && (
         <MarkButton

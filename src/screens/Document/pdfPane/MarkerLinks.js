@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../../components/common/Touchable';
+import { useInkStore, useStores } from '../../../context/StoresContext';
+import { useStyles } from '../../../hooks/useStyles';
+import { getCenter } from '../../../ink/geometry';
+import { getAnswerBox } from '../../../ink/handwriting';
+import { selectInkPage } from '../../../stores/inkStore';
+import { selectNoteList } from '../../../stores/notesStore';
+import { TOUCH_TARGET_SIZE } from '../../../theme/metrics';
+
+/** Returns the style, in page units, of a round touch target at the viewport's `scale`. */
+function getTargetStyle(marker, scale) {
+  const { x, y } = getCenter(getAnswerBox(marker));
+  const size = Math.max(TOUCH_TARGET_SIZE / scale, marker.height);
+  return {
+    left: x - size / 2,
+    top: y - size / 2,
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+  };
+}
+
+/** A button over each numbered marker of a PDF page, which shows its answer on the tablet page. */
+export function MarkerLinks({ pageRef, scale }) {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const answers = useInkStore(state => selectInkPage(state, pageRef).answers);
+
+  /** Shows the first tablet page if the answer's note has been deleted. */
+  async function showAnswer({ documentId, page, noteId }) {
+    await stores.notes.getState().loadNotes(documentId);
+    const { notes } = selectNoteList(stores.notes.getState(), documentId);
+    const tabletPageIndex =
+      notes.find(({ id }) => id === noteId)?.tabletPageIndex ?? 0;
+    stores.notebooks.getState().showPage({ documentId, page }, tabletPageIndex);
+    navigation.setParams({
+      focusedNote: { id: noteId, page, tabletPageIndex },
+    });
+  }
+
+  return answers
+    .filter(({ role }) => role === 'marker')
+    .map(marker => (
+      <Touchable
+        key={marker.id}
+        aria-label={`Show answer ${marker.text}`}
+        onPress={() => showAnswer(marker)}
+        style={[styles.link, getTargetStyle(marker, scale)]}
+        pressedStyle={styles.pressed}
+      />
+    ));
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    link: { position: 'absolute' },
+    pressed: { backgroundColor: colors.accent, opacity: 0.2 },
+  });
+}
