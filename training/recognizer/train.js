@@ -14,7 +14,7 @@ import { traceFonts } from './tracing/traceFonts';
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
-    steps: { type: 'string', default: '22000' },
+    steps: { type: 'string', default: '32000' },
     seed: { type: 'string', default: '1' },
     output: { type: 'string', default: 'src/assets/recognizer/network.bin' },
   },

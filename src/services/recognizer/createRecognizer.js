@@ -20,9 +20,9 @@ function hasSameItems(a, b) {
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }
 
-/** The last word of a line is the language model's context for the next. */
+/** Each line is the language model's context for the next. */
 function getPrecedingText(lines) {
-  return lines.length === 0 ? '' : `${lines.at(-1).text.split(' ').at(-1)} `;
+  return lines.length === 0 ? '' : `${lines.at(-1).text} `;
 }
 
 /** Creates the handwriting Recognizer. See docs/recognizer.md. */

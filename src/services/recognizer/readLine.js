@@ -18,16 +18,17 @@ import { computeSoftmax } from './softmax';
 const FIRST_PASS_SCALE = 0.8;
 const SECOND_PASS_SCALE = 1;
 
-/** Simple shapes resemble single characters, so those have the lower limit. */
-const MAX_DRAWING_SCORE = 2;
-const MAX_CHARACTER_DRAWING_SCORE = 0;
+/** The mean drawing score of a line is the log-odds that it is not writing. */
+const MAX_DRAWING_SCORE = 0;
 
 /** In units of a normalized line: about 50 joined letters. A longer stroke is a scribble. */
 const MAX_STROKE_LENGTH = 500;
 
-/** Returns the log-odds that a line is not writing. */
-function getDrawingScore(frames) {
-  return sumBy(frames, frame => frame.drawingScore) / frames.length;
+function isDrawing(frames) {
+  return (
+    sumBy(frames, frame => frame.drawingScore) / frames.length >
+    MAX_DRAWING_SCORE
+  );
 }
 
 /** Returns the { text, alternatives, isUncertain } of the paths of one line, or null for a drawing. */
@@ -66,8 +67,7 @@ export async function readLine(
     return null;
   }
   const frames = await computeFrames(FIRST_PASS_SCALE);
-  const drawingScore = getDrawingScore(frames);
-  if (drawingScore > MAX_DRAWING_SCORE) {
+  if (isDrawing(frames)) {
     return null;
   }
   const passes = [await decodeFrames(frames)];
@@ -75,8 +75,5 @@ export async function readLine(
     passes.push(await decodeFrames(await computeFrames(SECOND_PASS_SCALE)));
   }
   const readings = averageReadings(passes);
-  const minLength = drawingScore > MAX_CHARACTER_DRAWING_SCORE ? 2 : 1;
-  return readings[0].text.length < minLength
-    ? null
-    : summarizeReadings(readings);
+  return readings[0].text === '' ? null : summarizeReadings(readings);
 }

@@ -57,3 +57,9 @@ test.each([
     );
   },
 );
+
+test('between two numbers, an ambiguous word is not a third number', async () => {
+  expect(
+    await decodeFrames([...'15 ', ['0', 'o'], ['8', 'f'], ...' 240']),
+  ).toBe('15 of 240');
+});

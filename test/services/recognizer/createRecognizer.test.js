@@ -67,7 +67,7 @@ test('a stroke added to a line that was read changes its reading', async () => {
 });
 
 test.each(Object.entries(DRAWING_BUILDERS))(
-  'a %s has no text',
+  'a drawing of kind %s has no text',
   async (kind, buildPaths) => {
     expect(await readText(buildPaths(180, 80, createRandom(kind)))).toBe('');
   },

@@ -5,6 +5,7 @@ export function sampleLineStyle(text, glyphLibrary, random) {
     : 0;
   const isJoined = joinProbability > 0.5;
   const cursiveProbability = isJoined ? random.sampleItem([0.1, 0.6, 0.9]) : 0;
+  const isAngular = !isJoined && random.sampleBoolean(0.12);
   const letterGap = random.sampleUniform(0.03, 0.7);
   const ascenderHeight =
     1.35 * (isJoined ? 2.7 : 2) ** random.sampleUniform(0, 1);
@@ -25,7 +26,9 @@ export function sampleLineStyle(text, glyphLibrary, random) {
     flourishProbability: isJoined ? random.sampleItem([0, 0.3, 0.8]) : 0,
     /** How far dots and crossbars stretch and stray. */
     markSpread: random.sampleItem([0, 0.3, 0.5, isJoined ? 1.2 : 0.6]),
-    irregularity: random.sampleUniform(0.4, 1.4),
+    irregularity: random.sampleUniform(isAngular ? 0 : 0.4, 1.4),
+    isAngular,
+    squareness: random.sampleItem([0, 0.6, 1, 1]),
     archPhaseShift: random.sampleBoolean(isJoined ? 0.55 : 0.15)
       ? random.sampleUniform(-0.27, -0.03)
       : 0,

@@ -6,8 +6,12 @@ import {
 } from '../../../src/ink/paths';
 import { POINT_SPACING, findStem, sampleWave, shiftPhase } from './pathEdits';
 import { sizeGlyph } from './sizeGlyph';
+import { straightenPath } from './straightenPath';
 
 const ARCHED_LETTERS = 'hmnr';
+
+/** Left-handed writers often draw these clockwise. */
+const CIRCULAR_CHARACTERS = 'oO0';
 
 /** Moves the inside of a normalized glyph while its box stays about the same. */
 function warpGlyph({ paths, width, height }, strength, random) {
@@ -43,10 +47,9 @@ function varyPath(path, strength, random) {
       : 0;
   const driftX = sampleDrift();
   const driftY = sampleDrift();
-  const variedPath = path
+  return path
     .slice(sampleTrimCount(), path.length - sampleTrimCount())
     .map(({ x, y }, index) => ({ x: x + driftX(index), y: y + driftY(index) }));
-  return random.sampleBoolean(0.03) ? variedPath.reverse() : variedPath;
 }
 
 /** A fast writer draws a dot as a dash and a crossbar long, both away from the stem. */
@@ -70,8 +73,14 @@ function spreadMarks(paths, spread, random) {
 /** Returns the paths of one occurrence of `glyph`, in x-heights. */
 export function varyGlyph(glyph, style, random) {
   const strength = style.irregularity;
+  const shape = style.isAngular
+    ? {
+        ...glyph,
+        paths: glyph.paths.map(path => straightenPath(path, style.squareness)),
+      }
+    : glyph;
   const sizedPaths = sizeGlyph(
-    { ...glyph, paths: warpGlyph(glyph, strength, random) },
+    { ...glyph, paths: warpGlyph(shape, strength, random) },
     style,
     random,
   );
@@ -83,19 +92,26 @@ export function varyGlyph(glyph, style, random) {
   const shearX = random.sampleNormal(0.11 * strength);
   const shearY = random.sampleNormal(0.11 * strength);
   const offsetY = random.sampleNormal(0.07 * strength);
+  const reversalProbability = CIRCULAR_CHARACTERS.includes(glyph.text)
+    ? 0.12
+    : 0.03;
   const phaseShift = ARCHED_LETTERS.includes(glyph.text)
     ? style.archPhaseShift
     : 0;
   const paths = transformPaths(sizedPaths, ({ x, y }) => ({
     x: scaleX * x + shearX * y,
     y: scaleY * y + shearY * x + offsetY,
-  })).map(path =>
-    varyPath(
-      shiftPhase(resamplePath(path, POINT_SPACING), phaseShift),
-      strength,
-      random,
-    ),
-  );
+  }))
+    .map(path =>
+      varyPath(
+        shiftPhase(resamplePath(path, POINT_SPACING), phaseShift),
+        strength,
+        random,
+      ),
+    )
+    .map(path =>
+      random.sampleBoolean(reversalProbability) ? path.reverse() : path,
+    );
   const markedPaths = 'ijt'.includes(glyph.text)
     ? spreadMarks(paths, style.markSpread, random)
     : paths;

@@ -29,6 +29,8 @@ const CASE_CHANGE_COST = 2.5;
 const MIXED_WORD_COST = 7;
 
 const FIRST_DIGIT_COST = 5.5;
+const LATER_NUMBER_COST = 4;
+const ADJACENT_NUMBER_COST = 7;
 const NEXT_DIGIT_COST = 2.5;
 const OPERATOR_COST = 3.5;
 
@@ -70,6 +72,14 @@ function getLetterCost(kind, previous) {
   return kind === previous.kind ? 0 : MIXED_WORD_COST;
 }
 
+/** A text with one number often has another, but seldom directly after it. */
+function getNumberCost({ tokenKind, hasNumber }) {
+  if (tokenKind === 'digit') {
+    return ADJACENT_NUMBER_COST;
+  }
+  return hasNumber ? LATER_NUMBER_COST : FIRST_DIGIT_COST;
+}
+
 function getDigitCost(previous) {
   if (previous.kind === 'lower') {
     return MIXED_WORD_COST + NEXT_DIGIT_COST;
@@ -85,7 +95,7 @@ function getDigitCost(previous) {
     previous.kind === 'digit' ||
     previous.tokenKind === 'operator' ||
     previous.wordLength > 1;
-  return isExpected ? NEXT_DIGIT_COST : FIRST_DIGIT_COST;
+  return isExpected ? NEXT_DIGIT_COST : getNumberCost(previous);
 }
 
 function getSymbolCost(character, previous) {

@@ -32,6 +32,7 @@ export const INITIAL_LANGUAGE_STATE = {
   wordLength: 0,
   isSentenceStart: true,
   isLeadingZero: false,
+  hasNumber: false,
   /** Whether the last word of several letters was in capitals. */
   isInCapitals: false,
   /** What the capital of the word being written has cost. */
@@ -88,6 +89,7 @@ function appendLetter(lexicon, state, character, kind) {
     wordLength: state.wordLength + 1,
     isSentenceStart: false,
     isLeadingZero: false,
+    hasNumber: state.hasNumber,
     isInCapitals:
       state.wordLength === 0 ? state.isInCapitals : kind === 'upper',
     capitalCost:
@@ -134,6 +136,7 @@ function appendSeparator(lexicon, state, character, kind) {
     isInCapitals: state.isInCapitals,
     isLeadingZero:
       character === '0' && ['space', 'operator'].includes(state.kind),
+    hasNumber: state.hasNumber || kind === 'digit',
     previousWordNode: findContextNode(lexicon, state, character, kind),
   };
 }

@@ -28,6 +28,9 @@ const CURRENT_LINE_BIAS = 0.7;
 /** A mark farther than this from every line is a stray touch, in letter sizes. */
 const MAX_MARK_DISTANCE = 2.5;
 
+/** Below a line's centre, in letter sizes. A higher rule, such as an arrow's shaft, stays in the line. */
+const MIN_UNDERLINE_DEPTH = 0.3;
+
 /** A fragment's distance from a line in letter sizes, and its length over the distance between its ends. */
 const MAX_FRAGMENT_DISTANCE = 1.35;
 const MAX_FRAGMENT_TORTUOSITY = 1.6;
@@ -128,7 +131,8 @@ function findMarkLine({ lines, currentLine }, mark, letterSize) {
     placements,
     placement => -placement.distance,
   );
-  const isUnderline = isRule(mark, letterSize) && dy > 0;
+  const isUnderline =
+    isRule(mark, letterSize) && dy > MIN_UNDERLINE_DEPTH * letterSize;
   return isUnderline || distance > MAX_MARK_DISTANCE * letterSize
     ? undefined
     : line;
