@@ -1,8 +1,9 @@
 /** A search stops at this many matches; nobody steps through more. */
 export const MAX_MATCH_COUNT = 1000;
 
-/** Shortest time between two progress reports, each of which renders the list. */
-const REPORT_INTERVAL_MS = 120;
+/** Each report renders the screen and so slows the search. Progress alone is reported less often. */
+const MATCH_REPORT_INTERVAL_MS = 120;
+const PROGRESS_REPORT_INTERVAL_MS = 1000;
 
 export const NO_RESULTS = { status: 'idle', matches: [], searchedPageCount: 0 };
 
@@ -17,10 +18,12 @@ export function collectMatches(reader, query, onResults) {
   let matches = [];
   let searchedPageCount = 0;
   let lastReportTime = Date.now();
+  let reportedMatchCount = 0;
 
   function reportResults(status) {
     if (!signal.aborted) {
       lastReportTime = Date.now();
+      reportedMatchCount = matches.length;
       onResults({ status, matches, searchedPageCount });
     }
   }
@@ -30,11 +33,15 @@ export function collectMatches(reader, query, onResults) {
     matches = matches.concat(
       pageMatches.map(match => ({ ...match, pageNumber })),
     );
+    const reportInterval =
+      matches.length > reportedMatchCount
+        ? MATCH_REPORT_INTERVAL_MS
+        : PROGRESS_REPORT_INTERVAL_MS;
     if (matches.length > MAX_MATCH_COUNT) {
       matches = matches.slice(0, MAX_MATCH_COUNT);
       reportResults('truncated');
       controller.abort();
-    } else if (Date.now() - lastReportTime >= REPORT_INTERVAL_MS) {
+    } else if (Date.now() - lastReportTime >= reportInterval) {
       reportResults('searching');
     }
   }

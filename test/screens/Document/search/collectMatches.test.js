@@ -47,3 +47,13 @@ test('a cancelled search reports nothing more', () => {
 
   expect(onResults).not.toHaveBeenCalled();
 });
+
+test('a page without matches does not repeat a recent report', () => {
+  const { onPageSearched, onResults } = startSearch();
+  onPageSearched({ pageNumber: 1, matches: [] });
+  jest.advanceTimersByTime(500);
+
+  onPageSearched({ pageNumber: 2, matches: [] });
+
+  expect(onResults).toHaveBeenCalledTimes(1);
+});
