@@ -15,9 +15,8 @@ const SHORT_DURATION_MS = 4000;
 /** Leaves time to read about a problem, or to reach the action. */
 const LONG_DURATION_MS = 7000;
 
-function getDuration({ action, tone }) {
-  const isProblem = tone === 'warning' || tone === 'danger';
-  return action || isProblem ? LONG_DURATION_MS : SHORT_DURATION_MS;
+function isImportant({ options: { action, tone } }) {
+  return Boolean(action) || tone === 'warning' || tone === 'danger';
 }
 
 /** Draws the latest toast above `children`, and so above every sheet and dialog. */
@@ -25,6 +24,7 @@ export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [clearance, setClearance] = useState(null);
   const nextIdRef = useRef(0);
+  const hasOverlay = useOverlayStore(selectTopOverlayId) !== null;
 
   const actions = useMemo(
     () => ({
@@ -46,15 +46,26 @@ export function ToastProvider({ children }) {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(() => setToast(null), getDuration(toast.options));
+    const duration = isImportant(toast) ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // An earlier confirmation would cover the title of a sheet or dialog that opens.
+  useEffect(() => {
+    if (hasOverlay) {
+      setToast(current => (current && isImportant(current) ? current : null));
+    }
+  }, [hasOverlay]);
 
   return (
     <ToastContext value={actions}>
       {children}
       {toast && (
-        <ToastAnchor clearanceHeight={clearance?.height ?? 0}>
+        <ToastAnchor
+          clearanceHeight={clearance?.height ?? 0}
+          hasOverlay={hasOverlay}
+        >
           <Toast
             key={toast.id}
             {...toast.options}
@@ -67,9 +78,8 @@ export function ToastProvider({ children }) {
 }
 
 /** Stands above the screen's controls, or at the top while the bottom is covered. */
-function ToastAnchor({ clearanceHeight, children }) {
+function ToastAnchor({ clearanceHeight, hasOverlay, children }) {
   const insets = useSafeAreaInsets();
-  const hasOverlay = useOverlayStore(selectTopOverlayId) !== null;
   const isKeyboardVisible = useIsKeyboardVisible();
   const position =
     hasOverlay || isKeyboardVisible

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../../src/components/common/Button';
+import { Sheet } from '../../../src/components/common/Sheet';
 import { useToast } from '../../../src/context/ToastContext';
 import { advanceTime, installFakeTimers } from '../../support/fakeTimers';
 import { renderWithProviders } from '../../support/renderWithProviders';
@@ -13,8 +15,23 @@ function ToastButton({ toast }) {
   return <Button label="Show" onPress={() => showToast(toast)} />;
 }
 
+function SheetButton() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} title="Export" onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
 async function renderToast(toast) {
-  await renderWithProviders(<ToastButton toast={toast} />);
+  await renderWithProviders(
+    <>
+      <ToastButton toast={toast} />
+      <SheetButton />
+    </>,
+  );
   await pressButton('Show');
 }
 
@@ -60,4 +77,20 @@ test('the action runs and dismisses the toast', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).not.toBeOnTheScreen();
+});
+
+test('a confirmation is dismissed when a sheet opens', async () => {
+  await renderToast({ title: 'Imported', tone: 'success' });
+
+  await pressButton('Open');
+
+  expect(screen.queryByText('Imported')).not.toBeOnTheScreen();
+});
+
+test('a problem stays when a sheet opens', async () => {
+  await renderToast({ title: 'Not saved', tone: 'danger' });
+
+  await pressButton('Open');
+
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
 });
