@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid';
 import { selectInkPage } from '../inkStore';
-import { addMarker, createMarginWriter } from './pdfWriter';
+import { addMarker, createMarginWriter, relinkMarker } from './pdfWriter';
 import { getAnswerStart } from './questionInk';
 import { createTabletWriter } from './tabletWriter';
 
@@ -20,6 +20,9 @@ function createCaption(question, source) {
 function createWriter(stores, question, { noteId, source, blankPageSize }) {
   if (question.marginBox) {
     return createMarginWriter(stores, { ...question, noteId });
+  }
+  if (question.markerNumber && question.replacedInk) {
+    relinkMarker(stores, { ...question, noteId });
   }
   const markerNumber = question.markerBox
     ? addMarker(stores, { ...question, noteId })

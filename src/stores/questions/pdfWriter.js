@@ -51,3 +51,14 @@ export function addMarker(stores, { notebookRef, markerBox, noteId }) {
   });
   return markerNumber;
 }
+
+/** Points the marker of `replacedInk` to the answer of `noteId`. */
+export function relinkMarker(stores, { replacedInk, noteId }) {
+  const pageRef = createPdfPageRef(replacedInk.documentId, replacedInk.page);
+  const marker = selectInkPage(stores.ink.getState(), pageRef).answers.find(
+    answer => answer.noteId === replacedInk.noteId,
+  );
+  if (marker) {
+    stores.ink.getState().saveAnswer({ ...marker, noteId });
+  }
+}

@@ -1,7 +1,12 @@
 // Operations on a whole answer, given any one of its segments.
 import { v4 as createId } from 'uuid';
-import { createPdfPageRef, getPageRef } from '../../services/storage/pageRefs';
+import {
+  createPdfPageRef,
+  createTabletPageRef,
+  getPageRef,
+} from '../../services/storage/pageRefs';
 import { selectInkPage } from '../inkStore';
+import { selectNotebook } from '../notebooksStore';
 
 /** Returns the { pageRef, answerIds } of each page that holds a part of the answer. */
 function listAnswerPages(answerInk) {
@@ -40,6 +45,21 @@ async function listMarkerPages(stores, { documentId, page, noteId, caption }) {
     .answers.filter(marker => marker.noteId === noteId)
     .map(({ id }) => id);
   return [{ pageRef, answerIds }];
+}
+
+/** Returns the index of the tablet page on which the answer of `marker` starts, or null once that is deleted. */
+export async function findAnswerPageIndex(stores, marker) {
+  await stores.notebooks.getState().loadNotebook(marker);
+  const { pages } = selectNotebook(stores.notebooks.getState(), marker);
+  for (const { index } of pages) {
+    const pageRef = createTabletPageRef(marker, index);
+    await stores.ink.getState().loadPage(pageRef);
+    const { answers } = selectInkPage(stores.ink.getState(), pageRef);
+    if (answers.some(({ noteId }) => noteId === marker.noteId)) {
+      return index;
+    }
+  }
+  return null;
 }
 
 /** Erases strokes and `answers` of a page at once, then the rest of those answers, as one undoable change. */

@@ -8,6 +8,7 @@ import {
 import { intersectsBox } from '../../../src/ink/geometry';
 import { getAnswerBox } from '../../../src/ink/handwriting';
 import { createPdfPageRef } from '../../../src/services/storage/pageRefs';
+import { selectNoteList } from '../../../src/stores/notesStore';
 import { buildLoopPoints } from '../../builders/markBuilder';
 import { countVisibleStrokes } from '../../support/ink';
 import { getInkPage } from '../../support/launchStores';
@@ -108,34 +109,6 @@ describe('an explanation', () => {
     expect(getInk('pdf', ANSWER_TEXT)).toBeOnTheScreen();
   });
 
-  test('goes on the tablet page, with a marker, when there is no margin', async () => {
-    await pressButton('Next PDF page');
-    await waitForPdfPage(2);
-    await markPassage(FIRST_LINE_BOX);
-    await pressButton('Explain');
-
-    await answerRequest();
-
-    expect(getInk('pdf', 'See answer 1')).toBeOnTheScreen();
-    expect(getInk('tablet', ANSWER_TEXT)).toBeOnTheScreen();
-  });
-
-  test('is shown again by a tap on its marker with the hand tool', async () => {
-    await pressButton('Next PDF page');
-    await waitForPdfPage(2);
-    await markPassage(FIRST_LINE_BOX);
-    await pressButton('Explain');
-    await answerRequest();
-    await pressBack(session.services);
-    await pressButton('Read');
-
-    await pressButton('Show answer 1');
-
-    expect(
-      await screen.findByRole('button', { name: 'Expand the tablet page' }),
-    ).toBeOnTheScreen();
-  });
-
   test('avoids the space of one that has not arrived yet', async () => {
     await markPassage(FIRST_LINE_BOX);
     await pressButton('Explain');
@@ -164,6 +137,51 @@ describe('an explanation', () => {
     expect(
       screen.getByText('Assistant unavailable on this device'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('an explanation on a page without a margin', () => {
+  beforeEach(async () => {
+    await pressButton('Next PDF page');
+    await waitForPdfPage(2);
+    await pressButton('Show the tablet page');
+    await pressButton('Add tablet page');
+    await markPassage(FIRST_LINE_BOX);
+    await pressButton('Explain');
+    await answerRequest();
+    await pressButton('Read');
+  });
+
+  test('goes on the tablet page, with a marker', () => {
+    expect(getInk('pdf', 'See answer 1')).toBeOnTheScreen();
+    expect(getInk('tablet', ANSWER_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is shown by a tap on its marker, even after its note is deleted', async () => {
+    const notesState = session.stores.notes.getState();
+    const [note] = selectNoteList(notesState, session.document.id).notes;
+    await act(() => notesState.deleteNote(note));
+    await pressButton('Previous tablet page');
+    await pressBack(session.services);
+
+    await pressButton('Show answer 1');
+
+    await waitFor(() =>
+      expect(getInk('tablet', ANSWER_TEXT)).toBeOnTheScreen(),
+    );
+  });
+
+  test('is deleted with its marker after Ask again', async () => {
+    await pressButton(/, options$/);
+    await pressButton('Ask again');
+    await answerRequest(1);
+
+    await pressButton(/, options$/);
+    await pressButton(/^Delete/);
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('See answer 1')).not.toBeOnTheScreen(),
+    );
   });
 });
 

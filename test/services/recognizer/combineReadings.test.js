@@ -5,10 +5,12 @@ import {
   summarizeReadings,
 } from '../../../src/services/recognizer/combineReadings';
 
+function buildReadings(...entries) {
+  return entries.map(([text, probability]) => ({ text, probability }));
+}
+
 function summarizeLine(...entries) {
-  return summarizeReadings(
-    entries.map(([text, probability]) => ({ text, probability })),
-  );
+  return summarizeReadings(buildReadings(...entries));
 }
 
 test('a likely other number makes a reading uncertain', () => {
@@ -49,32 +51,18 @@ test('a space that changes a number makes a reading uncertain', () => {
 });
 
 test('a pass with a likely second reading is not conclusive', () => {
-  expect(
-    isConclusive([
-      { text: 'now', probability: 0.7 },
-      { text: 'how', probability: 0.3 },
-    ]),
-  ).toBe(false);
+  expect(isConclusive(buildReadings(['now', 0.7], ['how', 0.3]))).toBe(false);
 });
 
 test('a pass whose readings differ only in case is conclusive', () => {
-  expect(
-    isConclusive([
-      { text: 'cell', probability: 0.5 },
-      { text: 'Cell', probability: 0.5 },
-    ]),
-  ).toBe(true);
+  expect(isConclusive(buildReadings(['cell', 0.5], ['Cell', 0.5]))).toBe(true);
 });
 
 test('the readings of two passes are ranked by their mean probability', () => {
-  const firstPass = [
-    { text: 'how', probability: 0.75 },
-    { text: 'now', probability: 0.25 },
-  ];
-  const secondPass = [{ text: 'now', probability: 1 }];
+  const firstPass = buildReadings(['how', 0.75], ['now', 0.25]);
+  const secondPass = buildReadings(['now', 1]);
 
-  expect(averageReadings([firstPass, secondPass])).toEqual([
-    { text: 'now', probability: 0.625 },
-    { text: 'how', probability: 0.375 },
-  ]);
+  expect(averageReadings([firstPass, secondPass])).toEqual(
+    buildReadings(['now', 0.625], ['how', 0.375]),
+  );
 });

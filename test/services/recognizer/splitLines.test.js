@@ -52,3 +52,14 @@ test.each([
 ])('%s is left out', async (_, path) => {
   expect(await splitPaths([...FIRST_LINE, path])).toEqual([FIRST_LINE]);
 });
+
+test('the shaft of an arrow stays with its head', async () => {
+  const shaft = buildLinePoints({ x: 0, y: 22 }, { x: 180, y: 22 });
+  const head = [
+    { x: 145, y: 0 },
+    { x: 180, y: 20 },
+    { x: 145, y: 40 },
+  ];
+
+  expect(await splitPaths([shaft, head])).toEqual([[shaft, head]]);
+});

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/common/Touchable';
 import { useInkStore, useStores } from '../../../context/StoresContext';
+import { useToast } from '../../../context/ToastContext';
 import { useStyles } from '../../../hooks/useStyles';
 import { getCenter } from '../../../ink/geometry';
 import { getAnswerBox } from '../../../ink/handwriting';
 import { selectInkPage } from '../../../stores/inkStore';
-import { selectNoteList } from '../../../stores/notesStore';
+import { findAnswerPageIndex } from '../../../stores/questions/savedAnswers';
 import { TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 
 /** Returns the style, in page units, of a round touch target at the viewport's `scale`. */
@@ -26,15 +27,17 @@ function getTargetStyle(marker, scale) {
 export function MarkerLinks({ pageRef, scale }) {
   const stores = useStores();
   const navigation = useNavigation();
+  const { showToast } = useToast();
   const styles = useStyles(createStyles);
   const answers = useInkStore(state => selectInkPage(state, pageRef).answers);
 
-  /** Shows the first tablet page if the answer's note has been deleted. */
-  async function showAnswer({ documentId, page, noteId }) {
-    await stores.notes.getState().loadNotes(documentId);
-    const { notes } = selectNoteList(stores.notes.getState(), documentId);
-    const tabletPageIndex =
-      notes.find(({ id }) => id === noteId)?.tabletPageIndex ?? 0;
+  async function showAnswer(marker) {
+    const { documentId, page, noteId } = marker;
+    const tabletPageIndex = await findAnswerPageIndex(stores, marker);
+    if (tabletPageIndex === null) {
+      showToast({ title: 'That answer is no longer on a tablet page' });
+      return;
+    }
     stores.notebooks.getState().showPage({ documentId, page }, tabletPageIndex);
     navigation.setParams({
       focusedNote: { id: noteId, page, tabletPageIndex },

@@ -84,6 +84,7 @@ function getDigitCost(previous) {
   if (previous.kind === 'lower') {
     return MIXED_WORD_COST + NEXT_DIGIT_COST;
   }
+  // After one capital, a digit is mostly a misread letter: "H1" for "HI".
   if (previous.wordLength === 1) {
     return MIXED_WORD_COST;
   }

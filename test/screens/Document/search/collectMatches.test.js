@@ -57,3 +57,13 @@ test('a page without matches does not repeat a recent report', () => {
 
   expect(onResults).toHaveBeenCalledTimes(1);
 });
+
+test('a new match is reported sooner than progress alone', () => {
+  const { onPageSearched, onResults } = startSearch();
+  onPageSearched({ pageNumber: 1, matches: [] });
+  jest.advanceTimersByTime(500);
+
+  onPageSearched({ pageNumber: 2, matches: [{ match: 'cell' }] });
+
+  expect(onResults).toHaveBeenCalledTimes(2);
+});
